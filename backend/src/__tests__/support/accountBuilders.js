@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+export const PASSWORD = 'correct-horse-42';
+
+export function buildRegistration(overrides = {}) {
+  return {
+    email: `${randomUUID()}@example.com`,
+    password: PASSWORD,
+    role: 'driver',
+    displayName: 'Luke Borg',
+    phone: '+35679000142',
+    ...overrides,
+  };
+}
+
+export function buildVehicle(overrides = {}) {
+  return { plate: 'KLY 482', model: 'Mercedes V-Class', vehicleClass: 'van', seats: 7, ...overrides };
+}
+
+/** Returns the new user with its session `token`. */
+export async function registerAccount(context, overrides) {
+  const { body } = await context.sendRequest('POST', '/auth/register', { body: buildRegistration(overrides) });
+  return { ...body.user, token: body.token };
+}
+
+export async function registerDriver(context, { vehicle, ...overrides } = {}) {
+  const driver = await registerAccount(context, overrides);
+  await context.sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle(vehicle) });
+  return driver;
+}
+
+export function registerAgency(context, overrides = {}) {
+  return registerAccount(context, {
+    role: 'agency',
+    displayName: 'Maria Camilleri',
+    companyName: 'Lantern Bay Transfers',
+    phone: '+35621000100',
+    ...overrides,
+  });
+}

@@ -1,0 +1,9 @@
+import { sql } from 'kysely';
+
+export const ID_TYPE = 'CHAR(36) CHARACTER SET ascii COLLATE ascii_bin';
+
+/** DDL is not transactional in MySQL. IF NOT EXISTS lets an interrupted migration run again. */
+export async function createTable(database, tableName, definition) {
+  await sql`CREATE TABLE IF NOT EXISTS ${sql.table(tableName)} (${sql.raw(definition)})
+    ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_unicode_ci`.execute(database);
+}

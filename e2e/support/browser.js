@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const REFERENCE_VIEWPORT = { width: 390, height: 844 };
+const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34 };
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
+
+function findChromiumPath() {
+  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
+  );
+  const chromiumPath = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
+  if (!chromiumPath) {
+    throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`);
+  }
+  return chromiumPath;
+}
+
+export function launchBrowser() {
+  return chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  });
+}
+
+/** Returns a page with a phone's viewport and safe areas. `page.consoleProblems` collects its warnings and errors. */
+export async function openPhonePage(browser, { viewport = REFERENCE_VIEWPORT, ...contextOptions } = {}) {
+  const context = await browser.newContext({
+    viewport,
+    locale: 'en-MT',
+    timezoneId: 'Europe/Malta',
+    reducedMotion: 'reduce',
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  const devtoolsSession = await context.newCDPSession(page);
+  const insets = viewport.height < REFERENCE_VIEWPORT.height ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
+  await devtoolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+  page.consoleProblems = [];
+  page.on('pageerror', (error) => page.consoleProblems.push(error.stack));
+  page.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type())) {
+      page.consoleProblems.push(message.text());
+    }
+  });
+  return page;
+}

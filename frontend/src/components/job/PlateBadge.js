@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { createThemedStyles, SPACING } from '../../theme';
+import { Typography } from '../ui';
+
+export function PlateBadge({ plate }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.plate}>
+      <Typography variant="monoSmall">{plate}</Typography>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  plate: { paddingHorizontal: 6, borderRadius: SPACING.xs, borderWidth: 1, borderColor: colors.progressTrack },
+}));

@@ -1,0 +1,46 @@
+import { getLocalTime, getMinutesUntilPickup, isUrgent } from '@kerbline/domain';
+import { useTranslation } from 'react-i18next';
+import { useServerNow } from '../../hooks/useServerNow';
+import { formatDuration } from '../../i18n/format';
+import { CardRibbon } from './CardRibbon';
+
+export function getPoolRibbonTone(job) {
+  if (isUrgent(job)) {
+    return 'danger';
+  }
+  return job.offeredDriverId ? 'primary' : undefined;
+}
+
+// A separate component, so that only urgent cards subscribe to the clock.
+function UrgentRibbon({ job }) {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const duration = formatDuration(Math.max(0, getMinutesUntilPickup(job, now)));
+  return (
+    <CardRibbon
+      tone="danger"
+      icon="flash"
+      title={t('job.urgent', { duration })}
+      detail={t('job.returnedAt', { time: getLocalTime(job.releasedAt, job.tz) })}
+    />
+  );
+}
+
+/** Marks an urgent job or an offer. Renders nothing for another job. */
+export function PoolRibbon({ job }) {
+  const { t } = useTranslation();
+  if (isUrgent(job)) {
+    return <UrgentRibbon job={job} />;
+  }
+  if (job.offeredDriverId) {
+    return (
+      <CardRibbon
+        tone="primary"
+        icon="people"
+        title={t('job.offered')}
+        detail={t('job.offeredUntil', { time: getLocalTime(job.offerExpiresAt, job.tz) })}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,5 @@
+export * from './FittedMap';
+export * from './mapViewport';
+export * from './RouteMap';
+export * from './routeOverlays';
+export * from './VehicleMarker';

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDate, joinDetails } from '../../i18n/format';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS } from '../../theme';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const MAX_DOT_COUNT = 3;
+
+/** A cell of MonthCalendar. react-native-calendars supplies the props. */
+export function CalendarDay({ date, state, marking = {}, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { selected: isSelected = false, dotCount = 0, isPast, description } = marking;
+  const isDisabled = state === 'disabled';
+
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        formatDate(date.dateString, t('time.longDatePattern')),
+        description,
+        isSelected && t('common.selected'),
+      )}
+      disabled={isDisabled}
+      style={[styles.day, isSelected && styles.selectedDay, isDisabled && styles.disabledDay]}
+      onPress={() => onPress(date)}
+    >
+      <Typography variant={isSelected ? 'bodySemibold' : 'bodyMedium'} color={isSelected ? 'onPrimary' : 'text'}>
+        {date.day}
+      </Typography>
+      <View style={styles.dots}>
+        {Array.from({ length: Math.min(dotCount, MAX_DOT_COUNT) }, (_, index) => (
+          <View key={index} style={[styles.dot, isPast && styles.pastDot, isSelected && styles.selectedDot]} />
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  day: {
+    width: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surface,
+  },
+  selectedDay: { backgroundColor: colors.primary },
+  disabledDay: { opacity: 0.35 },
+  dots: { height: 5, flexDirection: 'row', gap: 3 },
+  dot: { width: 5, height: 5, borderRadius: RADIUS.full, backgroundColor: colors.accent },
+  pastDot: { backgroundColor: colors.inputBorder },
+  selectedDot: { backgroundColor: colors.onPrimary },
+}));

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { Column } from './Column';
+import { Row } from './Row';
+import { Typography } from './Typography';
+
+/** Rows of `{ label, value }`, with the value at the right edge. */
+export function DescriptionList({ items }) {
+  return (
+    <Column gap="sm">
+      {items.map(({ label, value }) => (
+        <Row key={label} align="flex-start">
+          <Typography color="textSecondary" style={styles.label}>
+            {label}
+          </Typography>
+          <Typography variant="bodySemibold">{value}</Typography>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  CONTROL_HEIGHT,
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TEXT_VARIANTS,
+  useTheme,
+} from '../../theme';
+import { Column } from './Column';
+import { FieldMessage } from './FieldMessage';
+import { Typography } from './Typography';
+
+/**
+ * An input with its label inside the frame and its `error` below. `isFrameless` is for a cell of a card.
+ *
+ *   <TextField label="Email" value={email} error={emailError} onChangeText={setEmail} />
+ */
+export function TextField({ label, error, trailing, variant = 'input', isFrameless, style, onBlur, ...inputProps }) {
+  const styles = useStyles();
+  const { colors, name: themeName } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [isFocused, setIsFocused] = useState(false);
+
+  // The input extends under the label, so that the whole frame is its touch target.
+  const paddingTop = SPACING.sm + TEXT_VARIANTS.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <Column gap="sm" style={style}>
+      <View
+        style={[styles.frame, isFrameless && styles.frameless, isFocused && styles.focused, error && styles.invalid]}
+      >
+        <Column isFlexible>
+          <Typography
+            aria-hidden
+            variant="caption"
+            color={error ? 'dangerText' : 'textSecondary'}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </Typography>
+          <TextInput
+            aria-label={label}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            keyboardAppearance={themeName}
+            placeholderTextColor={colors.textSecondary}
+            style={[
+              styles.input,
+              { fontFamily, fontSize, paddingTop },
+              inputProps.multiline && styles.multiline,
+              inputProps.readOnly && styles.readOnly,
+            ]}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            {...inputProps}
+          />
+        </Column>
+        {trailing}
+      </View>
+      <FieldMessage message={error} style={isFrameless && styles.framelessMessage} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  frameless: { borderRadius: RADIUS.card, borderColor: colors.transparent },
+  focused: { borderColor: colors.primary, boxShadow: `inset 0px 0px 0px 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `inset 0px 0px 0px 1px ${colors.danger}` },
+  label: { position: 'absolute', top: SPACING.sm, left: SPACING.lg - 1, right: SPACING.xs, pointerEvents: 'none' },
+  input: {
+    minHeight: CONTROL_HEIGHT - 2,
+    paddingHorizontal: SPACING.lg - 1,
+    paddingBottom: SPACING.xs,
+    color: colors.text,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  readOnly: { color: colors.textSecondary },
+  framelessMessage: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+}));

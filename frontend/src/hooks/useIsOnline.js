@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { isOnlineStore } from '../services/connectivity';
+
+export function useIsOnline() {
+  return useSyncExternalStore(isOnlineStore.subscribe, isOnlineStore.getValue);
+}

@@ -1,0 +1,75 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  edit: 'Edit',
+  done: 'Done',
+  selected: 'Selected',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your jobs and anything waiting to send are safe. Restart to carry on.',
+  restart: 'Restart',
+  loading: 'Loading',
+  loadMore: 'Show more',
+  tryAgain: 'Try again',
+  tapToRetry: 'Tap to try again.',
+  clearSearch: 'Clear search',
+  openSettings: 'Open Settings',
+  offline: "You're offline",
+  offlineSince: "You're offline · updated {{time}}",
+  staleSince: "Couldn't refresh · updated {{time}}",
+  loadFailedTitle: "This didn't load",
+  loadFailedMessage: 'Something went wrong on our side. Try again in a moment.',
+  notCachedMessage: "This isn't saved on your phone. It loads when you reconnect.",
+};
+
+export const tabs = {
+  Pool: 'Pool',
+  Calendar: 'Calendar',
+  Earnings: 'Earnings',
+  Posted: 'Posted',
+  NewJob: 'New job',
+  Inbox: 'Notifications',
+  Profile: 'Profile',
+};
+
+export const time = {
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  justNow: 'just now',
+  ago: '{{duration}} ago',
+  longDatePattern: 'dddd D MMMM YYYY',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  datePattern: 'ddd D MMM',
+};
+
+export const units = {
+  decimalSeparator: '.',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  minutes: '{{value}} min',
+  hours: '{{value}} h',
+  days: '{{value}} days',
+};
+
+export const form = {
+  email: 'Email',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  passwordHint: 'At least {{length}} characters',
+  fullName: 'Full name',
+  companyName: 'Company name',
+  phone: 'Phone',
+  countryCode: 'Code',
+  countryTitle: 'Country code',
+  countrySearch: 'Country or code',
+  noCountryTitle: 'No country found',
+  noCountryMessage: 'Check the spelling, or type the dialling code.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: "What you entered hasn't been saved.",
+  discard: 'Discard changes',
+  keepEditing: 'Keep editing',
+};

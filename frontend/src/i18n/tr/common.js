@@ -1,0 +1,75 @@
+export const common = {
+  back: 'Geri',
+  close: 'Kapat',
+  cancel: 'Vazgeç',
+  save: 'Kaydet',
+  edit: 'Düzenle',
+  done: 'Tamam',
+  selected: 'Seçili',
+  crashTitle: 'Bir sorun oluştu',
+  crashMessage: 'İşleriniz ve gönderilmeyi bekleyen kayıtlar güvende. Devam etmek için yeniden başlatın.',
+  restart: 'Yeniden başlat',
+  loading: 'Yükleniyor',
+  loadMore: 'Daha fazla göster',
+  tryAgain: 'Tekrar dene',
+  tapToRetry: 'Tekrar denemek için dokunun.',
+  clearSearch: 'Aramayı temizle',
+  openSettings: 'Ayarları aç',
+  offline: 'Çevrimdışısınız',
+  offlineSince: 'Çevrimdışısınız · son güncelleme {{time}}',
+  staleSince: 'Yenilenemedi · son güncelleme {{time}}',
+  loadFailedTitle: 'Yüklenemedi',
+  loadFailedMessage: 'Bizden kaynaklanan bir sorun oluştu. Birazdan tekrar deneyin.',
+  notCachedMessage: 'Bu bilgi telefonunuzda kayıtlı değil. Bağlantı gelince yüklenir.',
+};
+
+export const tabs = {
+  Pool: 'Havuz',
+  Calendar: 'Takvim',
+  Earnings: 'Kazanç',
+  Posted: 'İlanlar',
+  NewJob: 'Yeni iş',
+  Inbox: 'Bildirimler',
+  Profile: 'Profil',
+};
+
+export const time = {
+  yesterday: 'Dün',
+  today: 'Bugün',
+  tomorrow: 'Yarın',
+  justNow: 'az önce',
+  ago: '{{duration}} önce',
+  longDatePattern: 'D MMMM YYYY dddd',
+  previousMonth: 'Önceki ay',
+  nextMonth: 'Sonraki ay',
+  datePattern: 'D MMM ddd',
+};
+
+export const units = {
+  decimalSeparator: ',',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  minutes: '{{value}} dk',
+  hours: '{{value}} sa',
+  days: '{{value}} gün',
+};
+
+export const form = {
+  email: 'E-posta',
+  password: 'Şifre',
+  showPassword: 'Şifreyi göster',
+  hidePassword: 'Şifreyi gizle',
+  passwordHint: 'En az {{length}} karakter',
+  fullName: 'Ad soyad',
+  companyName: 'Şirket adı',
+  phone: 'Telefon',
+  countryCode: 'Kod',
+  countryTitle: 'Ülke kodu',
+  countrySearch: 'Ülke veya kod',
+  noCountryTitle: 'Ülke bulunamadı',
+  noCountryMessage: 'Yazımı kontrol edin veya ülke kodunu yazın.',
+  discardTitle: 'Değişiklikler silinsin mi?',
+  discardMessage: 'Girdiğiniz bilgiler kaydedilmedi.',
+  discard: 'Değişiklikleri sil',
+  keepEditing: 'Düzenlemeye devam et',
+};

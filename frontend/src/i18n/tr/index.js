@@ -1,0 +1,7 @@
+export * from './account';
+export * from './activeJob';
+export * from './auth';
+export * from './common';
+export * from './errors';
+export * from './job';
+export * from './poster';

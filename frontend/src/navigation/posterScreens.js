@@ -1,0 +1,2 @@
+export const POSTER_SCREENS = {};
+export const POSTER_TAB_SCREENS = {};
