@@ -4,4 +4,5 @@ export * from './auth';
 export * from './common';
 export * from './errors';
 export * from './job';
+export * from './notifications';
 export * from './poster';
