@@ -1,10 +1,12 @@
 // Entry point of the browser preview: the phone app with fake adapters.
 import '@expo/metro-runtime';
-import { App } from '@kerbline/frontend/App';
 import { registerRootComponent } from 'expo';
-import { createFakeAdapters } from './fakes/adapters';
+import { createPreviewApp } from './preview/createPreviewApp';
+import { PreviewShell } from './preview/PreviewShell';
 
-const apiUrl = `http://127.0.0.1:${process.env.EXPO_PUBLIC_API_PORT}`;
-const adapters = createFakeAdapters({ sessionStorage: window.sessionStorage });
+const MIN_SHELL_WIDTH = 860;
 
-registerRootComponent(() => <App adapters={adapters} apiUrl={apiUrl} />);
+// The shell loads this same page in a phone-sized iframe, where the condition is false.
+const isShell = window.self === window.top && window.innerWidth >= MIN_SHELL_WIDTH;
+
+registerRootComponent(isShell ? PreviewShell : createPreviewApp());

@@ -1,0 +1,48 @@
+import { API_URL } from './devApi';
+import { installOfflineSwitch } from './offlineSwitch';
+
+const STORAGE_KEY = 'phoneSettings';
+
+const DEFAULT_SETTINGS = {
+  isOffline: false,
+  permissions: { location: 'granted', camera: 'granted', notifications: 'granted' },
+  position: null,
+};
+
+/** The switches of the fake phone. Like a real phone's settings they outlast a restart, here a reload of the tab. */
+export function createPhoneSettings({ network, location, camera, localNotifications }) {
+  const adaptersByPermission = { location, camera, notifications: localNotifications };
+  const setIsOffline = installOfflineSwitch(API_URL);
+  let settings = JSON.parse(window.sessionStorage.getItem(STORAGE_KEY)) ?? DEFAULT_SETTINGS;
+
+  function saveSettings(changes) {
+    settings = { ...settings, ...changes };
+    window.sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+  }
+
+  function setOffline(isOffline) {
+    saveSettings({ isOffline });
+    setIsOffline(isOffline);
+    network.setIsConnected(!isOffline);
+  }
+
+  function setPermission(name, status) {
+    saveSettings({ permissions: { ...settings.permissions, [name]: status } });
+    adaptersByPermission[name].setPermission(status);
+    // On a phone the user returns from the system settings, which the app sees as a change to the foreground.
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+
+  function setPosition(position) {
+    saveSettings({ position });
+    return location.setPosition(position);
+  }
+
+  setOffline(settings.isOffline);
+  Object.entries(settings.permissions).forEach(([name, status]) => setPermission(name, status));
+  if (settings.position) {
+    setPosition(settings.position);
+  }
+
+  return { getSettings: () => settings, setOffline, setPermission, setPosition };
+}
