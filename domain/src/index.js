@@ -6,6 +6,7 @@ export * from './jobEditing.js';
 export * from './jobStatus.js';
 export * from './jobTransitions.js';
 export * from './money.js';
+export * from './placeKind.js';
 export * from './poolFilters.js';
 export * from './schemas/accountSchemas.js';
 export * from './schemas/fieldSchemas.js';
