@@ -1,3 +1,4 @@
+import { reportTrackedPosition } from '@kerbline/frontend/src/offline/locationSharing';
 import { PreviewMapView } from '../map/PreviewMapView';
 import { createFakeCamera } from './camera/fakeCamera';
 import { FakeCardSheet } from './FakeCardSheet';
@@ -17,7 +18,7 @@ export function createFakeAdapters({ sessionStorage, localStorage } = {}) {
     CardSheet: FakeCardSheet,
     camera: createFakeCamera(),
     photoStore: createFakePhotoStore(localStorage),
-    location: createFakeLocation(() => {}),
+    location: createFakeLocation((position) => reportTrackedPosition(adapters, position)),
     localNotifications: createFakeLocalNotifications(),
     tokenStore: createFakeTokenStore(sessionStorage),
     network: createFakeNetwork(),

@@ -1,1 +1,3 @@
-export const activeJob = {};
+export * from './activeJob';
+export * from './evidence';
+export * from './notices';

@@ -1,0 +1,68 @@
+export const activeJob = {
+  actions: {
+    arriving: "I'm arriving",
+    en_route: 'En route',
+    at_pickup: "I'm at the pickup",
+    picked_up: 'Passenger picked up',
+    dropped_off: 'Passenger dropped off',
+    problem: 'Problem report',
+    resumed: 'Resume job',
+  },
+  stages: { arriving: 'Arriving', en_route: 'En route', picked_up: 'Picked up', dropped_off: 'Dropped off' },
+  stageProgress: 'Stage {{number}} of {{total}}: {{stage}}',
+  confirmFrom: 'You can confirm from {{time}}.',
+  departureHint: 'Tap as you set off. Your location is then shared until the job ends.',
+  photoHint: 'Take a photo to unlock drop-off.',
+  enRouteHeading: 'En route · pickup at {{time}}',
+  openNavigation: 'Open navigation',
+  eta: 'ETA',
+  locating: 'Finding your position…',
+  noArrivalTime: 'No arrival time without your location',
+  arrived: "You've arrived",
+  sharingLocation: 'Sharing live location',
+  trackingTitle: 'Job in progress',
+  trackingMessage: 'Your location is shared with the agency until the job ends.',
+  waitingSince: 'Waiting since {{time}}',
+  call: 'Call',
+  callTitle: 'Who do you want to call?',
+  passenger: 'Passenger',
+  poster: 'Posted this job',
+  noPhone: 'No phone number given',
+  nameSign: 'Name sign',
+  rotateSign: 'Turn the sign',
+  bagCount_one: '{{count}} bag',
+  bagCount_other: '{{count}} bags',
+};
+
+export const confirmation = {
+  hours: 'h',
+  minutes: 'min',
+  minutesLeft: 'min left',
+  secondsLeft: 'sec left',
+  timeLeft: '{{duration}} left to confirm',
+  consequence: "After {{deadline}} the job returns to the pool and your {{fee}} fee isn't refunded.",
+  consequenceWithoutFee: 'After {{deadline}} the job returns to the pool.',
+  queued: 'Your tap is saved on this phone. It counts only if it reaches Kerbline by {{deadline}}.',
+};
+
+export const jobCompleted = {
+  title: 'Job completed',
+  unsentTitle: 'Drop-off saved',
+  droppedOff: 'Dropped off in {{area}} at {{time}}',
+  youEarned: 'You earned',
+  youEarn: 'You earn once it sends',
+  feePaid: 'Fee · already paid',
+  sent: 'Photo and location sent to the agency',
+  sentWithoutLocation: 'Photo sent. No location was recorded.',
+  sentWithMismatch: 'Photo sent. The agency sees that you were {{distance}} from the drop-off.',
+  viewReturnJob: 'View return job',
+  backToPool: 'Back to pool',
+};
+
+export const returnJobs = {
+  title_one: 'A job for the way back',
+  title_other: 'Jobs for the way back',
+  distance: '{{distance}} from your drop-off',
+  startsIn: 'In {{duration}}',
+  startsAfter: '{{duration}} later',
+};

@@ -1,0 +1,62 @@
+export const photos = {
+  title: 'Photo',
+  titles: { dropped_off: 'Drop-off photo', problem: 'Photo of the problem' },
+  instructions: { dropped_off: 'Show the vehicle at the drop-off point.', problem: 'Show what happened, and where.' },
+  required: 'Required',
+  added: '{{count}} added',
+  take: 'Take photo',
+  add: 'Add photo',
+  label: 'Photo {{number}}',
+  remove: 'Remove photo {{number}}',
+};
+
+export const camera = {
+  shutter: 'Shutter',
+  turnFlashOn: 'Turn the flash on',
+  turnFlashOff: 'Turn the flash off',
+  atDropoff: 'At drop-off',
+  awayFromDropoff: '{{distance}} from drop-off',
+  preview: 'The photo you took',
+  previewHint: 'Check that the photo is clear.',
+  retake: 'Retake',
+  usePhoto: 'Use photo',
+  undeterminedTitle: 'Allow the camera',
+  undeterminedMessage: 'Kerbline uses the camera only for the evidence photos of your jobs.',
+  allow: 'Allow camera',
+  deniedTitle: 'Camera access is off',
+  deniedMessages: {
+    dropped_off: 'A photo is required as evidence. Turn on the camera to finish this job.',
+    problem: 'A photo is required as evidence. Turn on the camera to send your report.',
+  },
+  steps: {
+    open: 'Tap Open Settings below',
+    allow: 'Allow Camera for Kerbline',
+    return: 'Come back and take the photo',
+  },
+  blocked: {
+    dropped_off: 'Drop-off stays blocked until you take a photo.',
+    problem: "The report can't be sent until you take a photo.",
+  },
+  backToJob: 'Back to job',
+};
+
+export const report = {
+  title: 'Report problem/cancel',
+  reasonLabel: 'What happened',
+  release: 'I need to cancel',
+  details: 'Details',
+  optionalDetails: 'Details (optional)',
+  releaseReason: 'Why are you cancelling?',
+  consequence: "{{poster}} is told and can cancel the job. You can resume if it's solved.",
+  deadlineStillApplies: 'You still need to resume and confirm by {{deadline}}, or the job returns to the pool.',
+  vehicleFee: "If they cancel because of your vehicle, your {{fee}} fee isn't refunded.",
+  chooseReasonHint: 'Choose what happened.',
+  photoHint: 'Take a photo to send the report.',
+  send: 'Send report',
+  releaseJob: 'Release job',
+  releaseTitle: 'Release this job?',
+  releaseConsequence: 'The job returns to the pool and {{poster}} is told.',
+  confirmRelease: 'Yes, release it',
+  keepJob: 'Keep the job',
+  feeOutcomes: { refunded: 'Your {{fee}} fee will be refunded', forfeited: "Your {{fee}} fee won't be refunded" },
+};

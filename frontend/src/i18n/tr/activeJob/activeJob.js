@@ -1,0 +1,68 @@
+export const activeJob = {
+  actions: {
+    arriving: 'Geliyorum',
+    en_route: 'Yola çıktım',
+    at_pickup: 'Alış noktasındayım',
+    picked_up: 'Yolcu alındı',
+    dropped_off: 'Yolcu bırakıldı',
+    problem: 'Sorun bildirimi',
+    resumed: 'İşe devam et',
+  },
+  stages: { arriving: 'Onay', en_route: 'Yolda', picked_up: 'Alındı', dropped_off: 'Bırakıldı' },
+  stageProgress: 'Aşama {{number}} / {{total}}: {{stage}}',
+  confirmFrom: 'Onayın açılacağı zaman: {{time}}.',
+  departureHint: 'Yola çıkarken dokunun. Konumunuz iş bitene kadar paylaşılır.',
+  photoHint: 'İşi bitirmek için fotoğraf çekin.',
+  enRouteHeading: 'Yolda · alış saati {{time}}',
+  openNavigation: 'Navigasyonu aç',
+  eta: 'Varış',
+  locating: 'Konumunuz bulunuyor…',
+  noArrivalTime: 'Konum olmadan varış saati hesaplanamaz',
+  arrived: 'Vardınız',
+  sharingLocation: 'Canlı konum paylaşılıyor',
+  trackingTitle: 'İş devam ediyor',
+  trackingMessage: 'Konumunuz iş bitene kadar acenteyle paylaşılır.',
+  waitingSince: 'Bekleme başlangıcı {{time}}',
+  call: 'Ara',
+  callTitle: 'Kimi aramak istiyorsunuz?',
+  passenger: 'Yolcu',
+  poster: 'İşi yayınlayan',
+  noPhone: 'Telefon numarası verilmedi',
+  nameSign: 'İsim levhası',
+  rotateSign: 'Levhayı döndür',
+  bagCount_one: '{{count}} bagaj',
+  bagCount_other: '{{count}} bagaj',
+};
+
+export const confirmation = {
+  hours: 'sa',
+  minutes: 'dk',
+  minutesLeft: 'dk kaldı',
+  secondsLeft: 'sn kaldı',
+  timeLeft: 'Onay için {{duration}} kaldı',
+  consequence: '{{deadline}} sonrasında iş havuza döner ve {{fee}} komisyonunuz iade edilmez.',
+  consequenceWithoutFee: '{{deadline}} sonrasında iş havuza döner.',
+  queued: "Onayınız bu telefona kaydedildi. Geçerli olması için Kerbline'a ulaşması gereken son saat: {{deadline}}.",
+};
+
+export const jobCompleted = {
+  title: 'İş tamamlandı',
+  unsentTitle: 'Varış kaydedildi',
+  droppedOff: 'Yolcu bırakıldı: {{area}}, {{time}}',
+  youEarned: 'Kazancınız',
+  youEarn: 'Gönderilince kazancınız',
+  feePaid: 'Komisyon · ödendi',
+  sent: 'Fotoğraf ve konum acenteye gönderildi',
+  sentWithoutLocation: 'Fotoğraf gönderildi. Konum kaydedilmedi.',
+  sentWithMismatch: 'Fotoğraf gönderildi. Acente, varış noktasına {{distance}} uzakta olduğunuzu görür.',
+  viewReturnJob: 'Dönüş işini gör',
+  backToPool: 'Havuza dön',
+};
+
+export const returnJobs = {
+  title_one: 'Dönüş yolu için bir iş',
+  title_other: 'Dönüş yolu için işler',
+  distance: 'Varış noktanıza {{distance}}',
+  startsIn: '{{duration}} sonra',
+  startsAfter: 'Varıştan {{duration}} sonra',
+};

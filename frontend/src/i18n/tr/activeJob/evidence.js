@@ -1,0 +1,62 @@
+export const photos = {
+  title: 'Fotoğraf',
+  titles: { dropped_off: 'Varış fotoğrafı', problem: 'Sorunun fotoğrafı' },
+  instructions: { dropped_off: 'Aracı varış noktasında gösterin.', problem: 'Ne olduğunu ve yerini gösterin.' },
+  required: 'Zorunlu',
+  added: '{{count}} eklendi',
+  take: 'Fotoğraf çek',
+  add: 'Fotoğraf ekle',
+  label: 'Fotoğraf {{number}}',
+  remove: '{{number}}. fotoğrafı kaldır',
+};
+
+export const camera = {
+  shutter: 'Deklanşör',
+  turnFlashOn: 'Flaşı aç',
+  turnFlashOff: 'Flaşı kapat',
+  atDropoff: 'Varış noktasında',
+  awayFromDropoff: 'Varış noktasına {{distance}}',
+  preview: 'Çektiğiniz fotoğraf',
+  previewHint: 'Fotoğrafın net olduğunu kontrol edin.',
+  retake: 'Yeniden çek',
+  usePhoto: 'Kullan',
+  undeterminedTitle: 'Kameraya izin verin',
+  undeterminedMessage: 'Kerbline kamerayı yalnızca işlerinizin kanıt fotoğrafları için kullanır.',
+  allow: 'Kameraya izin ver',
+  deniedTitle: 'Kamera erişimi kapalı',
+  deniedMessages: {
+    dropped_off: 'Kanıt olarak fotoğraf gerekir. Bu işi bitirmek için kamerayı açın.',
+    problem: 'Kanıt olarak fotoğraf gerekir. Bildirimi göndermek için kamerayı açın.',
+  },
+  steps: {
+    open: 'Aşağıdaki düğmeyle ayarları açın',
+    allow: "Kerbline için Kamera'ya izin verin",
+    return: 'Geri dönüp fotoğrafı çekin',
+  },
+  blocked: {
+    dropped_off: 'Fotoğraf çekene kadar işi bitiremezsiniz.',
+    problem: 'Fotoğraf çekene kadar bildirim gönderilemez.',
+  },
+  backToJob: 'İşe dön',
+};
+
+export const report = {
+  title: 'Sorun bildir/iptal et',
+  reasonLabel: 'Ne oldu',
+  release: 'İptal etmem gerekiyor',
+  details: 'Ayrıntılar',
+  optionalDetails: 'Ayrıntılar (isteğe bağlı)',
+  releaseReason: 'Neden iptal ediyorsunuz?',
+  consequence: '{{poster}} bilgilendirilir ve işi iptal edebilir. Sorun çözülürse devam edebilirsiniz.',
+  deadlineStillApplies: 'İşe devam edip onay vermezseniz iş havuza döner. Son onay: {{deadline}}.',
+  vehicleFee: 'İş aracınız yüzünden iptal edilirse {{fee}} komisyonunuz iade edilmez.',
+  chooseReasonHint: 'Ne olduğunu seçin.',
+  photoHint: 'Bildirimi göndermek için fotoğraf çekin.',
+  send: 'Bildirimi gönder',
+  releaseJob: 'İşi bırak',
+  releaseTitle: 'Bu iş bırakılsın mı?',
+  releaseConsequence: 'İş havuza döner ve {{poster}} bilgilendirilir.',
+  confirmRelease: 'Evet, bırak',
+  keepJob: 'İş bende kalsın',
+  feeOutcomes: { refunded: '{{fee}} komisyonunuz iade edilecek', forfeited: '{{fee}} komisyonunuz iade edilmeyecek' },
+};
