@@ -16,5 +16,10 @@ export function createSpatialIndex(places) {
       const place = places[index];
       return place ? { place, distanceKm: getDistanceKm(point, place) } : null;
     },
+
+    /** Returns up to `maxCount` places within `maxDistanceKm` of `point`, nearest first. */
+    listNearby(point, { maxCount, maxDistanceKm }) {
+      return around(tree, point.lng, point.lat, maxCount, maxDistanceKm).map((index) => places[index]);
+    },
   };
 }

@@ -1,0 +1,92 @@
+import UFuzzy from '@leeoniya/ufuzzy';
+import { splitTerms, TERM_PREFIX } from './searchTerms.js';
+
+const MIN_LETTERS_FOR_TYPO = 4;
+const MAX_TERM_COUNT = 12;
+
+function getTypoRules(term) {
+  const typoCount = term.length - TERM_PREFIX.length >= MIN_LETTERS_FOR_TYPO ? 1 : 0;
+  return {
+    intraSlice: [TERM_PREFIX.length, Infinity],
+    intraIns: typoCount,
+    intraSub: typoCount,
+    intraTrn: typoCount,
+    intraDel: typoCount,
+  };
+}
+
+const fuzzyMatcher = new UFuzzy({
+  intraMode: 1,
+  intraRules: getTypoRules,
+  intraChars: '.',
+  intraSplit: null,
+  interSplit: ' ',
+});
+
+function getInitial(term) {
+  return term[TERM_PREFIX.length];
+}
+
+// House, terminal and postcode numbers are seldom in the data, so they affect only the ranking.
+function getRequiredTerms(terms) {
+  const words = terms.filter((term) => !/\d/.test(term));
+  return (words.length > 0 ? words : terms).slice(0, MAX_TERM_COUNT);
+}
+
+/**
+ * Indexes `documents`, an iterable of `{ place, names, keywordText, isProminent }`. `names` starts with the main name,
+ * and `keywordText` comes from toSearchText.
+ *
+ * A search scans the prominent places, and the names that have a word with the query's first letter.
+ */
+export function createSearchIndex(documents) {
+  const entries = [];
+  const texts = [];
+  const prominentIndexes = [];
+  const indexesByInitial = new Map();
+
+  function getBucket(initial) {
+    if (!indexesByInitial.has(initial)) {
+      indexesByInitial.set(initial, []);
+    }
+    return indexesByInitial.get(initial);
+  }
+
+  function addDocument({ place, names, keywordText, isProminent }) {
+    const indexedNames = new Set();
+    for (const terms of names.map(splitTerms)) {
+      const nameText = terms.join('');
+      if (indexedNames.has(nameText)) {
+        continue;
+      }
+      const isAlias = indexedNames.size > 0;
+      const initials = new Set(terms.map(getInitial));
+      const buckets = isProminent && !isAlias ? [prominentIndexes] : [...initials].map(getBucket);
+      buckets.forEach((bucket) => bucket.push(entries.length));
+      indexedNames.add(nameText);
+      entries.push({ place, nameLength: nameText.length, isAlias });
+      texts.push([nameText, keywordText].join(''));
+    }
+  }
+
+  for (const document of documents) {
+    addDocument(document);
+  }
+
+  return {
+    /** Returns `{ place, nameText, isAlias, hasTypo }` for every name that matches `terms` with at most one typo. */
+    findMatches(terms) {
+      const requiredTerms = getRequiredTerms(terms);
+      let indexes = prominentIndexes.concat(indexesByInitial.get(getInitial(requiredTerms[0])) ?? []);
+      for (const term of requiredTerms) {
+        indexes = fuzzyMatcher.filter(texts, term, indexes);
+      }
+      return indexes.flatMap((index) => {
+        const { place, nameLength, isAlias } = entries[index];
+        const typoCount = requiredTerms.filter((term) => !texts[index].includes(term)).length;
+        const nameText = texts[index].slice(0, nameLength);
+        return typoCount > 1 ? [] : { place, nameText, isAlias, hasTypo: typoCount === 1 };
+      });
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { getDistanceKm } from '@kerbline/domain';
+import { getBundledIndex } from './bundledPlaces.js';
+import { rankMatches } from './placeRanking.js';
+import { formatAddress, serializePlace } from './placeResponses.js';
+import { createSearchIndex } from './searchIndex.js';
+import { splitTerms, TERM_PREFIX, toSearchText } from './searchTerms.js';
+
+// A single letter matches tens of thousands of towns and suggests nothing useful.
+const MIN_QUERY_LETTER_COUNT = 2;
+const MAX_RECENT_MATCH_COUNT = 5;
+const SAME_ADDRESS_RADIUS_KM = 10;
+
+function toRecentDocument(place) {
+  return { place, names: [place.address], keywordText: toSearchText(place.area), isProminent: true };
+}
+
+function isSameAddress(place, otherPlace) {
+  return (
+    formatAddress(place) === formatAddress(otherPlace) && getDistanceKm(place, otherPlace) < SAME_ADDRESS_RADIUS_KM
+  );
+}
+
+function findPublicMatches(localPlaces, terms) {
+  if (terms.every((term) => term.length - TERM_PREFIX.length < MIN_QUERY_LETTER_COUNT)) {
+    return [];
+  }
+  return localPlaces.findMatches(terms).concat(getBundledIndex().findMatches(terms));
+}
+
+function findPlaces({ localPlaces, recentPlaces }, { text, origin, limit }) {
+  const terms = splitTerms(text);
+  if (terms.length === 0) {
+    return [];
+  }
+  const publicMatches = findPublicMatches(localPlaces, terms);
+  const isSpelledCorrectly = publicMatches.some((match) => !match.hasTypo && !match.isAlias);
+  const ownPlaces = createSearchIndex(recentPlaces.map(toRecentDocument))
+    .findMatches(terms)
+    .filter((match) => !(match.hasTypo && isSpelledCorrectly))
+    .slice(0, MAX_RECENT_MATCH_COUNT)
+    .map((match) => match.place);
+  const publicPlaces = rankMatches(publicMatches, { terms, origin })
+    .slice(0, limit)
+    .filter((place) => !ownPlaces.some((ownPlace) => isSameAddress(place, ownPlace)));
+  return [...ownPlaces, ...publicPlaces];
+}
+
+function findSuggestions(sources, { query, origin, limit }) {
+  if (query === '') {
+    return sources.recentPlaces;
+  }
+  const places = findPlaces(sources, { text: query, origin, limit });
+  // A pasted address often has parts that the data lacks. Its first part is the name.
+  const [name, ...otherParts] = query.split(',');
+  return places.length === 0 && otherParts.length > 0 ? findPlaces(sources, { text: name, origin, limit }) : places;
+}
+
+/**
+ * Returns up to `limit` places for `query`: the matching `sources.recentPlaces`, then `sources.localPlaces`, airports
+ * and towns by rank. An empty query gives the recent places alone.
+ */
+export function searchPlaces(sources, { query, origin, limit }) {
+  return findSuggestions(sources, { query, origin, limit }).slice(0, limit).map(serializePlace);
+}
