@@ -6,6 +6,7 @@ import { API_URL } from './devApi';
 import { createPreviewControls } from './previewControls';
 
 const ALARM_CHECK_INTERVAL_MS = 1000;
+const LOCATION_TASK_INTERVAL_MS = 15_000;
 
 /** The app animates with the native driver, as it should on a phone. react-native-web warns that it has none. */
 function suppressNativeDriverWarning() {
@@ -24,6 +25,7 @@ export function createPreviewApp() {
 
   suppressNativeDriverWarning();
   setInterval(() => adapters.localNotifications.showDueNotifications(Date.now()), ALARM_CHECK_INTERVAL_MS);
+  setInterval(adapters.location.runLocationTask, LOCATION_TASK_INTERVAL_MS);
   window.previewControls = createPreviewControls(adapters, () =>
     startCountStore.setValue(startCountStore.getValue() + 1),
   );

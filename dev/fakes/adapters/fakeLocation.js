@@ -2,15 +2,16 @@ import { createStore } from '@kerbline/frontend/src/services/createStore';
 import { createFakePermission } from './fakePermission';
 
 const QORMI = { lat: 35.8794, lng: 14.4722 };
-const TRACKING_INTERVAL_MS = 15_000;
 
-/** `onTrackedPosition` replaces the phone's background task: while tracking, it runs periodically and on each move. */
+/** `onTrackedPosition` is the body of the phone's location task. While tracking, it runs at the start and on each move. */
 export function createFakeLocation(onTrackedPosition) {
   const positionStore = createStore(QORMI);
-  let trackingTimer = null;
+  let isTracking = false;
 
-  function reportPosition() {
-    return trackingTimer === null ? undefined : onTrackedPosition(positionStore.getValue());
+  async function runLocationTask() {
+    if (isTracking) {
+      await onTrackedPosition(positionStore.getValue());
+    }
   }
 
   return {
@@ -21,18 +22,18 @@ export function createFakeLocation(onTrackedPosition) {
       return positionStore.subscribe(listener);
     },
     async startTracking() {
-      trackingTimer ??= setInterval(reportPosition, TRACKING_INTERVAL_MS);
-      reportPosition();
+      isTracking = true;
+      runLocationTask();
     },
     async stopTracking() {
-      clearInterval(trackingTimer);
-      trackingTimer = null;
+      isTracking = false;
     },
 
-    isTracking: () => trackingTimer !== null,
+    isTracking: () => isTracking,
+    runLocationTask,
     setPosition(position) {
       positionStore.setValue(position);
-      return reportPosition();
+      return runLocationTask();
     },
   };
 }

@@ -1,0 +1,60 @@
+import { getStageStatus, JobStatus } from '@kerbline/domain';
+import { useEffect, useRef } from 'react';
+import { EvidencePhotoList, JobNotes, JobStatusBadge, JobTimeline } from '../../../components/job';
+import { NavigationHeader, ScrollScreen } from '../../../components/ui';
+import { useServerNow } from '../../../hooks/useServerNow';
+import { formatPickupTime, formatPosterName } from '../../../i18n/formatJob';
+import { ConfirmationCard } from './ConfirmationCard';
+import { EnRouteLayout } from './EnRouteLayout';
+import { NetEarningsCard } from './NetEarningsCard';
+import { JobNotices } from './notices/JobNotices';
+import { PermissionNotices } from './notices/PermissionNotices';
+import { OnBoardCards } from './OnBoardCards';
+import { ReturnJobList } from './ReturnJobList';
+import { StageFooter } from './StageFooter';
+import { TripCards } from './TripCards';
+import { useStageRecorder } from './useStageRecorder';
+
+function OverviewLayout({ job, query, footer }) {
+  const now = useServerNow();
+  const scrollRef = useRef(null);
+  const isOnBoard = getStageStatus(job) === JobStatus.PICKED_UP;
+
+  // What a new status asks of the driver is at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [job.status, job.isConfirmationQueued]);
+
+  const header = (
+    <NavigationHeader
+      title={formatPickupTime(job, now)}
+      subtitle={isOnBoard ? job.passengerName : formatPosterName(job)}
+    >
+      <JobStatusBadge status={job.status} />
+    </NavigationHeader>
+  );
+  return (
+    <ScrollScreen header={header} footer={footer} scrollRef={scrollRef} onRefresh={query.refetch}>
+      <JobNotices job={job} query={query} />
+      <ConfirmationCard job={job} />
+      <PermissionNotices job={job} />
+      {isOnBoard ? <OnBoardCards job={job} /> : <TripCards job={job} />}
+      <JobNotes job={job} />
+      <NetEarningsCard job={job} />
+      <JobTimeline job={job} />
+      <EvidencePhotoList job={job} />
+      <ReturnJobList job={job} />
+    </ScrollScreen>
+  );
+}
+
+/** The driver's own unfinished job. On the way to the pickup the map fills the screen. */
+export function ActiveJobScreen({ job, query }) {
+  const stageRecorder = useStageRecorder(job);
+  const footer = <StageFooter job={job} stageRecorder={stageRecorder} />;
+
+  if (job.status === JobStatus.EN_ROUTE) {
+    return <EnRouteLayout job={job} query={query} stageRecorder={stageRecorder} footer={footer} />;
+  }
+  return <OverviewLayout job={job} query={query} footer={footer} />;
+}

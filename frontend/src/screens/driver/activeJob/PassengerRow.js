@@ -1,0 +1,71 @@
+import { getStageStatus, JobStatus } from '@kerbline/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Icon, Row, Touchable, Typography } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
+import { joinDetails } from '../../../i18n/format';
+import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACING } from '../../../theme';
+import { CallSheet } from './CallSheet';
+
+function ActionTile({ icon, label, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={styles.tile} onPress={onPress}>
+      <Icon name={icon} color="primaryText" />
+      <Typography variant="smallSemibold" color="primaryText">
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+/** Who to meet, with the ways to find them. */
+export function PassengerRow({ job }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
+  const [isCallSheetOpen, setIsCallSheetOpen] = useState(false);
+  return (
+    <Column gap="sm" style={!isNarrow && styles.horizontal}>
+      <Column isFlexible={!isNarrow}>
+        <Typography variant="heading3">{job.passengerName}</Typography>
+        <Typography variant="small" color="textSecondary">
+          {joinDetails(t('job.passengerCount', { count: job.passengers }), job.flightNumber)}
+        </Typography>
+        {job.luggage > 0 && (
+          <Typography variant="small" color="textSecondary">
+            {t('activeJob.bagCount', { count: job.luggage })}
+          </Typography>
+        )}
+      </Column>
+      <Row align="stretch">
+        <ActionTile icon="call-outline" label={t('activeJob.call')} onPress={() => setIsCallSheetOpen(true)} />
+        {getStageStatus(job) !== JobStatus.PICKED_UP && (
+          <ActionTile
+            icon="id-card-outline"
+            label={t('activeJob.nameSign')}
+            onPress={() => navigation.navigate('NameSign', { jobId: job.id })}
+          />
+        )}
+      </Row>
+      {isCallSheetOpen && <CallSheet job={job} onClose={() => setIsCallSheetOpen(false)} />}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  tile: {
+    flexGrow: 1,
+    minWidth: 76,
+    minHeight: CONTROL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: colors.progressTrack,
+  },
+}));

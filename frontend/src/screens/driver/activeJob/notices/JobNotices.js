@@ -1,0 +1,74 @@
+import { getMinutesUntilPickup, isAtRisk, JobEventType, JobStatus, ReasonCode } from '@kerbline/domain';
+import { useTranslation } from 'react-i18next';
+import { Banner, ConnectivityBanner } from '../../../../components/ui';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useUnsentItemCount } from '../../../../hooks/useOfflineQueue';
+import { useServerNow } from '../../../../hooks/useServerNow';
+import { formatTime, joinDetails } from '../../../../i18n/format';
+import { formatPosterName } from '../../../../i18n/formatJob';
+import { QueueStatusBanner } from '../QueueStatusBanner';
+import { ChangeNotices } from './ChangeNotices';
+
+function ConnectionNotice({ job, query }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const unsentCount = useUnsentItemCount(job.id);
+  if (isOnline) {
+    return <ConnectivityBanner query={query} />;
+  }
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      title={t('common.offline')}
+      message={unsentCount > 0 ? t('queue.unsent', { count: unsentCount }) : t('jobNotices.offline')}
+    />
+  );
+}
+
+function ProblemNotice({ job }) {
+  const { t } = useTranslation();
+  const poster = formatPosterName(job);
+  const isUnsent = job.events?.some(({ type, isQueued }) => isQueued && type === JobEventType.PROBLEM);
+  const reason = job.problemReasonCode !== ReasonCode.OTHER && t(`job.reasons.${job.problemReasonCode}`);
+  return (
+    <Banner
+      tone="danger"
+      icon="warning-outline"
+      title={isUnsent ? t('jobNotices.problemUnsentTitle') : joinDetails(t('jobNotices.problemTitle'), reason)}
+      message={isUnsent ? t('jobNotices.problemUnsent', { poster }) : t('jobNotices.problem', { poster })}
+    />
+  );
+}
+
+function AtRiskNotice({ job }) {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  if (!isAtRisk(job, now)) {
+    return null;
+  }
+  const isLate = getMinutesUntilPickup(job, now) <= 0;
+  const values = { time: formatTime(job.pickupAt, job.tz), poster: formatPosterName(job) };
+  return (
+    <Banner
+      tone="danger"
+      icon="alarm-outline"
+      title={isLate ? t('jobNotices.lateTitle') : t('jobNotices.atRiskTitle')}
+      message={isLate ? t('jobNotices.late', values) : t('jobNotices.atRisk', values)}
+    />
+  );
+}
+
+/** Everything about an active job that the driver must read first. */
+export function JobNotices({ job, query }) {
+  const hasProblem = job.status === JobStatus.PROBLEM;
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <ConnectionNotice job={job} query={query} />
+      {hasProblem && <ProblemNotice job={job} />}
+      <QueueStatusBanner jobId={job.id} isPendingHidden={!(hasProblem && isOnline)} />
+      <AtRiskNotice job={job} />
+      <ChangeNotices job={job} />
+    </>
+  );
+}
