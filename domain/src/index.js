@@ -1,3 +1,4 @@
+export * from './collections.js';
 export * from './confirmation.js';
 export * from './enums.js';
 export * from './feePolicy.js';

@@ -1,3 +1,5 @@
+import { PaymentMethod } from './enums.js';
+
 /** The card processor's minimum charge per supported currency, in minor units. */
 export const MINIMUM_FEE_BY_CURRENCY = Object.freeze({ EUR: 50, GBP: 30, USD: 50, CHF: 50, TRY: 3000, AED: 200 });
 export const CURRENCIES = Object.keys(MINIMUM_FEE_BY_CURRENCY);
@@ -52,4 +54,9 @@ export function formatMoney(amount, currency, { language = 'en', isCompact = fal
 /** Returns what the driver keeps, in minor units. */
 export function getNetEarnings(job) {
   return job.earnings - job.fee;
+}
+
+/** Returns the amount that earnings lists show: net for a card job, gross for a cash job. */
+export function getReportedEarnings(job) {
+  return job.paymentMethod === PaymentMethod.CASH ? job.earnings : getNetEarnings(job);
 }

@@ -91,3 +91,15 @@ export function getStartOfLocalDate(localDate, timeZone) {
     (instant) => getLocalDate(instant, timeZone) >= localDate,
   );
 }
+
+/** Returns the Monday of the week of `localDate`. */
+export function getWeekStart(localDate) {
+  const daysSinceMonday = (parseLocalDate(localDate).day() + 6) % 7;
+  return addLocalDays(localDate, -daysSinceMonday);
+}
+
+/** Returns the first and the last date of the month of `localDate`, as `{ from, to }`. */
+export function getMonthRange(localDate) {
+  const date = parseLocalDate(localDate);
+  return { from: date.startOf('month').format(LOCAL_DATE_FORMAT), to: date.endOf('month').format(LOCAL_DATE_FORMAT) };
+}
