@@ -5,20 +5,12 @@ import { fetchJob } from '../services/jobApi';
 import { findListedJob } from '../services/jobCache';
 import { queryKeys } from '../services/queryKeys';
 
-/** Resolves to null for a job that the user may no longer see, which also drops its cached copy. */
 async function fetchNewestJob({ client, queryKey }) {
   const [, jobId] = queryKey;
-  try {
-    const job = await fetchJob(jobId);
-    // A write may have returned a later version while this request was in flight.
-    const cachedJob = client.getQueryData(queryKey);
-    return cachedJob?.version > job.version ? cachedJob : job;
-  } catch (error) {
-    if (error.code === 'not_found') {
-      return null;
-    }
-    throw error;
-  }
+  const job = await fetchJob(jobId);
+  // A write may have returned a later version while this request was in flight.
+  const cachedJob = client.getQueryData(queryKey);
+  return cachedJob?.version > job?.version ? cachedJob : job;
 }
 
 export function buildJobQueryOptions(jobId) {

@@ -1,4 +1,5 @@
 import { ErrorState, Screen } from '../components/ui';
+import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useProfileQuery } from '../hooks/useProfile';
 import { useServerSync } from '../hooks/useServerSync';
 import { LaunchScreen } from '../screens/app/LaunchScreen';
@@ -23,6 +24,7 @@ const SCREENS = {
 export function SignedInNavigator() {
   const { data: user, isFetched, refetch } = useProfileQuery();
   useServerSync();
+  useLanguageSync(user);
 
   if (user) {
     return (

@@ -1,13 +1,27 @@
 import { Role } from '@kerbline/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCurrentUser } from '../hooks/useProfile';
+import { NotificationsScreen } from '../screens/account/notifications/NotificationsScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { CalendarScreen } from '../screens/driver/calendar/CalendarScreen';
+import { EarningsScreen } from '../screens/driver/earnings/EarningsScreen';
+import { PoolScreen } from '../screens/driver/pool/PoolScreen';
 import { POSTER_TAB_SCREENS } from './posterScreens';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-const TAB_SCREENS = { Profile: ProfileScreen, ...POSTER_TAB_SCREENS };
+const TAB_SCREENS = {
+  Pool: PoolScreen,
+  Calendar: CalendarScreen,
+  Earnings: EarningsScreen,
+  Inbox: NotificationsScreen,
+  Profile: ProfileScreen,
+  ...POSTER_TAB_SCREENS,
+};
+
+// The calendar mounts at start, so that the month's jobs are cached before the driver goes offline.
+const TAB_OPTIONS = { Calendar: { lazy: false } };
 
 const TAB_NAMES_BY_ROLE = {
   [Role.DRIVER]: ['Pool', 'Calendar', 'Earnings', 'Posted', 'Profile'],
@@ -21,7 +35,7 @@ export function TabNavigator() {
       {TAB_NAMES_BY_ROLE[role]
         .filter((name) => TAB_SCREENS[name])
         .map((name) => (
-          <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+          <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} options={TAB_OPTIONS[name]} />
         ))}
     </Tab.Navigator>
   );

@@ -1,3 +1,13 @@
+import { EditProfileScreen } from '../screens/account/EditProfileScreen';
+import { NotificationsScreen } from '../screens/account/notifications/NotificationsScreen';
 import { VehicleScreen } from '../screens/account/VehicleScreen';
+import { BankAccountScreen } from '../screens/driver/earnings/BankAccountScreen';
+import { FeesScreen } from '../screens/driver/earnings/FeesScreen';
 
-export const ACCOUNT_SCREENS = { Vehicle: VehicleScreen };
+export const ACCOUNT_SCREENS = {
+  Notifications: NotificationsScreen,
+  EditProfile: EditProfileScreen,
+  Vehicle: VehicleScreen,
+  BankAccount: BankAccountScreen,
+  Fees: FeesScreen,
+};

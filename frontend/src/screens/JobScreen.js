@@ -11,6 +11,7 @@ import {
 import { useJob } from '../hooks/useJob';
 import { useCurrentUser } from '../hooks/useProfile';
 import { DriverJobScreen } from './driver/activeJob/DriverJobScreen';
+import { FeeSheetProvider } from './driver/jobDetail/FeeSheetProvider';
 import { TransferStatusScreen } from './poster/transferStatus/TransferStatusScreen';
 
 function MissingJobContent({ job, query, onBack }) {
@@ -32,18 +33,26 @@ function MissingJobContent({ job, query, onBack }) {
   );
 }
 
-/** Every link to a job opens this route. It loads the job and shows the screen for the user's relation to it. */
-export function JobScreen({ navigation, route }) {
+function JobContent({ jobId, onBack }) {
   const user = useCurrentUser();
-  const { job, query } = useJob(route.params.jobId);
+  const { job, query } = useJob(jobId);
 
   if (!job) {
     return (
       <ScrollScreen header={<NavigationHeader />}>
-        <MissingJobContent job={job} query={query} onBack={navigation.goBack} />
+        <MissingJobContent job={job} query={query} onBack={onBack} />
       </ScrollScreen>
     );
   }
   const RoleScreen = job.posterId === user.id ? TransferStatusScreen : DriverJobScreen;
   return <RoleScreen key={job.id} job={job} query={query} />;
+}
+
+/** Every link to a job opens this route. It loads the job and shows the screen for the user's relation to it. */
+export function JobScreen({ navigation, route }) {
+  return (
+    <FeeSheetProvider>
+      <JobContent jobId={route.params.jobId} onBack={navigation.goBack} />
+    </FeeSheetProvider>
+  );
 }

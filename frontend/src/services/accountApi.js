@@ -32,6 +32,10 @@ export function saveVehicle(vehicle) {
   return apiClient.put('/me/vehicle', vehicle);
 }
 
+export function fetchDeletionStatus() {
+  return apiClient.get('/me/deletion-status');
+}
+
 export function requestDeletion() {
   return apiClient.delete('/me');
 }

@@ -6,6 +6,7 @@ import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstac
 // Increment when a cached response changes shape. An older cache is then discarded and fetched again.
 const CACHE_FORMAT_VERSION = '1';
 const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+const STORAGE_KEY_PREFIX = 'queryCache:';
 const STALE_TIME_MS = 5000;
 
 /** Spread into a query's options to keep its data on the phone for offline starts. */
@@ -32,7 +33,7 @@ export async function openAccountCache(userId) {
   const queryClient = createQueryClient();
   let isOpen = true;
   const persister = createAsyncStoragePersister({
-    key: `queryCache:${userId}`,
+    key: STORAGE_KEY_PREFIX + userId,
     storage: {
       getItem: AsyncStorage.getItem,
       removeItem: AsyncStorage.removeItem,
@@ -64,4 +65,9 @@ export async function openAccountCache(userId) {
   }
 
   return { queryClient, close, erase };
+}
+
+export async function eraseAllAccountCaches() {
+  const storageKeys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(storageKeys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)));
 }

@@ -36,6 +36,14 @@ export function getAuthorizationHeaders(token = sessionToken) {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
+/** A rejection handler for a resource whose absence is a valid result. */
+export function resolveNotFoundToNull(error) {
+  if (error.code === 'not_found') {
+    return null;
+  }
+  throw error;
+}
+
 function recordResponse(response) {
   isOnlineStore.setValue(true);
   synchronizeClock(response.headers.date);

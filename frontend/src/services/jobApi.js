@@ -1,4 +1,4 @@
-import { apiClient } from './apiClient';
+import { apiClient, resolveNotFoundToNull } from './apiClient';
 
 const MAX_PAGE_SIZE = 100;
 
@@ -27,8 +27,9 @@ export function fetchPostedJobsPage(filters, cursor) {
   return apiClient.get('/me/posted-jobs', { params: { ...filters, cursor } });
 }
 
+/** Resolves to null for a job that the user may not see. */
 export function fetchJob(jobId) {
-  return apiClient.get(`/jobs/${encodeURIComponent(jobId)}`);
+  return apiClient.get(`/jobs/${encodeURIComponent(jobId)}`).catch(resolveNotFoundToNull);
 }
 
 export function fetchReturnJobs(jobId) {

@@ -5,6 +5,7 @@ export const queryKeys = {
   pool: (filters) => ['pool', filters],
   job: (jobId) => ['job', jobId],
   returnJobs: (jobId) => ['returnJobs', jobId],
+  nextStopRoute: (jobId, stop) => ['nextStopRoute', jobId, stop],
   evidencePhoto: (evidenceId, size) => ['evidencePhoto', evidenceId, size],
   notifications: ['notifications'],
   payoutAccount: ['payoutAccount'],
@@ -13,9 +14,10 @@ export const queryKeys = {
   // Data that is derived from the jobs that the user drives or posted. Any change to such a job invalidates it.
   ownJobs: ['ownJobs'],
   driverJobs: (parameters) => ['ownJobs', 'driver', parameters],
-  completedJobs: (parameters) => ['ownJobs', 'completed', parameters],
+  completedJobs: ['ownJobs', 'completed'],
   postedJobs: (parameters) => ['ownJobs', 'posted', parameters],
   earnings: (timeZone) => ['ownJobs', 'earnings', timeZone],
-  feePayments: ['ownJobs', 'feePayments'],
+  feeAdjustments: ['ownJobs', 'feeAdjustments'],
+  deletionStatus: ['ownJobs', 'deletionStatus'],
   fleet: ['ownJobs', 'fleet'],
 };

@@ -26,10 +26,12 @@ export async function renderApp({
   routes,
   link,
   now = NOW,
+  isApiReachable = true,
   isHubReachable,
   adapters = createFakeAdapters(),
 } = {}) {
   const api = installFakeApi({ ...DEFAULT_ROUTES, 'GET /me': user, ...routes }, now);
+  api.isReachable = isApiReachable;
   const hub = installFakeHub({ isReachable: isHubReachable });
   isOnlineStore.setValue(true);
   Linking.getInitialURL.mockResolvedValue(link ? `kerbline://${link}` : null);

@@ -12,12 +12,13 @@ export function getPoolRibbonTone(job) {
 }
 
 // A separate component, so that only urgent cards subscribe to the clock.
-function UrgentRibbon({ job }) {
+function UrgentRibbon({ job, style }) {
   const { t } = useTranslation();
   const now = useServerNow();
   const duration = formatDuration(Math.max(0, getMinutesUntilPickup(job, now)));
   return (
     <CardRibbon
+      style={style}
       tone="danger"
       icon="flash"
       title={t('job.urgent', { duration })}
@@ -27,14 +28,15 @@ function UrgentRibbon({ job }) {
 }
 
 /** Marks an urgent job or an offer. Renders nothing for another job. */
-export function PoolRibbon({ job }) {
+export function PoolRibbon({ job, style }) {
   const { t } = useTranslation();
   if (isUrgent(job)) {
-    return <UrgentRibbon job={job} />;
+    return <UrgentRibbon job={job} style={style} />;
   }
   if (job.offeredDriverId) {
     return (
       <CardRibbon
+        style={style}
         tone="primary"
         icon="people"
         title={t('job.offered')}

@@ -1,25 +1,12 @@
-import { getLocalTime } from '@kerbline/domain';
-import { StyleSheet } from 'react-native';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import { findForeignZoneName } from '../../i18n/format';
-import { Column, Row, Typography } from '../ui';
+import { Column, Row } from '../ui';
+import { PickupTime } from './PickupTime';
 import { RouteStop } from './RouteStop';
 
 /** The top of a job card: pickup time, the two areas and a `trailing` element. Children go under the areas. */
 export function RouteSummary({ job, trailing, children }) {
   const isNarrow = useIsNarrowLayout();
-  const zoneName = findForeignZoneName(job.pickupAt, job.tz);
-
-  const time = (
-    <Column style={styles.time}>
-      <Typography variant="stopTitle">{getLocalTime(job.pickupAt, job.tz)}</Typography>
-      {zoneName && (
-        <Typography variant="caption" color="textSecondary">
-          {zoneName}
-        </Typography>
-      )}
-    </Column>
-  );
+  const time = <PickupTime job={job} />;
   const areas = (
     <Column isFlexible={!isNarrow}>
       <RouteStop title={job.pickupArea} gap={6} />
@@ -47,7 +34,3 @@ export function RouteSummary({ job, trailing, children }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  time: { minWidth: 54 },
-});

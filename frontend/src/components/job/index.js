@@ -4,6 +4,7 @@ export * from './EvidencePhotoList';
 export * from './JobNotes';
 export * from './JobStatusBadge';
 export * from './JobTimeline';
+export * from './PickupTime';
 export * from './PlateBadge';
 export * from './PoolJobCard';
 export * from './PoolRibbon';

@@ -3,21 +3,24 @@ import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
-/** An icon tile, a title and one sentence, centred in the free space. Children are the next actions. */
-export function EmptyState({ icon, iconColor = 'primaryText', title, message, children }) {
+/**
+ * An icon tile, a title and one sentence, centred in the free space. Children are the next actions.
+ * `isCompact` is for a section below other content.
+ */
+export function EmptyState({ icon, iconColor = 'primaryText', title, message, isCompact, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <View style={styles.tile}>
-        <Icon name={icon} size={34} color={iconColor} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View style={[styles.tile, isCompact && styles.compactTile]}>
+        <Icon name={icon} size={isCompact ? 24 : 34} color={iconColor} />
       </View>
-      <Typography role="heading" variant="heading2" align="center">
+      <Typography role="heading" variant={isCompact ? 'heading3' : 'heading2'} align="center">
         {title}
       </Typography>
       <Typography color="textSecondary" align="center">
         {message}
       </Typography>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && <View style={[styles.actions, isCompact && styles.compactActions]}>{children}</View>}
     </View>
   );
 }
@@ -36,4 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   actions: { minWidth: 232, maxWidth: '100%', gap: SPACING.xs, marginTop: SPACING.lg },
+  compactContainer: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  compactTile: { width: 56, height: 56, marginBottom: SPACING.sm, borderRadius: RADIUS.card },
+  compactActions: { marginTop: SPACING.xs },
 }));

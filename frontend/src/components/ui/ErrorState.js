@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 /** Replaces content that could not be loaded and is not cached. */
-export function ErrorState({ onRetry, children }) {
+export function ErrorState({ isCompact, onRetry, children }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const content = isOnline
@@ -21,7 +21,7 @@ export function ErrorState({ onRetry, children }) {
         message: t('common.notCachedMessage'),
       };
   return (
-    <EmptyState {...content}>
+    <EmptyState isCompact={isCompact} {...content}>
       <Button label={t('common.tryAgain')} onPress={() => onRetry()} />
       {children}
     </EmptyState>

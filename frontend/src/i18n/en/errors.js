@@ -25,6 +25,10 @@ export const errors = {
   confirm_too_early: 'You can confirm from 24 hours before pickup.',
   evidence_required: 'A photo is required as evidence.',
   invalid_transition: "The job has moved on, so this isn't possible any more.",
+  storage_failed: "This couldn't be saved on your phone. Free some space and try again.",
+  photo_missing: 'The photo is no longer on this phone. Take a new one.',
+  camera_failed: "The camera isn't responding. Close it and try again.",
+  link_unsupported: 'No app on this phone can open this.',
   photo_too_large: 'This photo is too large to send.',
   photo_limit_reached: 'This job already has the most photos allowed.',
 };

@@ -25,6 +25,10 @@ export const errors = {
   confirm_too_early: 'Alış saatine 24 saat kala onay verebilirsiniz.',
   evidence_required: 'Kanıt olarak bir fotoğraf gerekiyor.',
   invalid_transition: 'İşin durumu değiştiği için bu işlem artık yapılamıyor.',
+  storage_failed: 'Telefonunuza kaydedilemedi. Yer açıp yeniden deneyin.',
+  photo_missing: 'Fotoğraf artık bu telefonda değil. Yenisini çekin.',
+  camera_failed: 'Kamera yanıt vermiyor. Kapatıp yeniden deneyin.',
+  link_unsupported: 'Bu telefonda bunu açabilecek bir uygulama yok.',
   photo_too_large: 'Bu fotoğraf gönderilemeyecek kadar büyük.',
   photo_limit_reached: 'Bu iş için fotoğraf sınırına ulaşıldı.',
 };

@@ -1,6 +1,8 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ScrollScreen } from '../../components/ui';
+import { eraseAllAccountCaches } from '../../services/accountCache';
+import { isOnlineStore } from '../../services/connectivity';
 
 function CrashScreen({ onRestart }) {
   const { t } = useTranslation();
@@ -30,9 +32,17 @@ export class CrashBoundary extends Component {
     this.props.onError(error);
   }
 
+  async restartApp() {
+    // Cached data may have caused the crash, and would cause it again. Offline, it is the only copy and stays.
+    if (isOnlineStore.getValue()) {
+      await eraseAllAccountCaches();
+    }
+    this.setState({ hasCrashed: false });
+  }
+
   render() {
     if (this.state.hasCrashed) {
-      return <CrashScreen onRestart={() => this.setState({ hasCrashed: false })} />;
+      return <CrashScreen onRestart={() => this.restartApp()} />;
     }
     return this.props.children;
   }
