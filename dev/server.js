@@ -1,10 +1,20 @@
 // Development entry point of the backend: the production app with fake gateways and an adjustable clock.
+// Usage: node dev/server.js [--no-seed]
+import os from 'node:os';
+import path from 'node:path';
 import cors from '@fastify/cors';
 import { buildApp } from '@kerbline/backend/src/app.js';
 import { connectDatabase } from '@kerbline/backend/src/database/connection.js';
 import { migrateDatabase } from '@kerbline/backend/src/database/migrateDatabase.js';
+import { createFileStorage } from '@kerbline/backend/src/gateways/fileStorage.js';
+import { createValhallaRoutingGateway } from '@kerbline/backend/src/gateways/valhallaRoutingGateway.js';
+import { startMonitor } from '@kerbline/backend/src/monitor/startMonitor.js';
+import { warmPlaceIndexes } from '@kerbline/backend/src/places/bundledPlaces.js';
 import { createDatabaseOrExit, getDatabaseUrl } from './databaseServer.js';
 import { createAdjustableClock } from './fakes/adjustableClock.js';
+import { createFakeGateways } from './fakes/gateways/index.js';
+import { registerDevRoutes } from './routes/devRoutes.js';
+import { seedDemoData } from './seed/seedDemoData.js';
 
 const DEFAULT_PORT = 3000;
 
@@ -12,26 +22,47 @@ const PREVIEW_CORS_OPTIONS = {
   origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,
   methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   exposedHeaders: ['date'],
+  credentials: true,
 };
 
-await createDatabaseOrExit(getDatabaseUrl());
-const database = connectDatabase(getDatabaseUrl());
+const valhallaUrl = process.env.VALHALLA_URL;
+const databaseUrl = getDatabaseUrl();
+await createDatabaseOrExit(databaseUrl);
+const database = connectDatabase(databaseUrl);
 await migrateDatabase(database);
 
+const config = {
+  logLevel: 'warn',
+  ibanEncryptionKey: Buffer.alloc(32),
+  placesFile: process.env.PLACES_FILE || path.join(import.meta.dirname, 'seed/maltaPlaces.geojson'),
+};
 const app = await buildApp({
-  config: { logLevel: 'warn' },
+  config,
   database,
   clock: createAdjustableClock(),
-  gateways: {},
+  gateways: {
+    ...createFakeGateways(),
+    evidenceStorage: createFileStorage(path.join(os.tmpdir(), 'kerbline-evidence', new URL(databaseUrl).pathname)),
+    routing: valhallaUrl ? createValhallaRoutingGateway({ url: valhallaUrl }) : undefined,
+  },
   registerPlugins: (server) => server.register(cors, PREVIEW_CORS_OPTIONS),
 });
+registerDevRoutes(app, app.context);
+warmPlaceIndexes();
+if (!process.argv.includes('--no-seed')) {
+  await seedDemoData(app.context);
+}
 await app.listen({ host: process.env.HOST ?? '127.0.0.1', port: Number(process.env.PORT ?? DEFAULT_PORT) });
+const stopMonitor = startMonitor(app.context);
 
+// With PORT=0 the port is known only now.
 const { port } = app.server.address();
-console.log(`Backend: http://127.0.0.1:${port}`);
+config.publicUrl = `http://127.0.0.1:${port}`;
+console.log(`Backend: ${config.publicUrl}`);
 process.send?.({ port });
 
 async function stopServer() {
+  stopMonitor();
   await app.close();
   await database.destroy();
   process.exit(0);

@@ -15,10 +15,12 @@ export async function up(database) {
      whatsappOptIn BOOLEAN NOT NULL DEFAULT FALSE,
      stripeCustomerId VARCHAR(255) NULL,
      pushToken VARCHAR(512) NULL,
+     inviteCode VARCHAR(16) COLLATE utf8mb4_bin NULL UNIQUE,
      deletionRequestedAt DATETIME(3) NULL,
      anonymizedAt DATETIME(3) NULL,
+     deletionCompletedAt DATETIME(3) NULL,
      createdAt DATETIME(3) NOT NULL,
-     INDEX users_by_deletion (anonymizedAt, deletionRequestedAt)`,
+     INDEX users_by_deletion (deletionCompletedAt, deletionRequestedAt)`,
   );
   await createTable(
     database,
@@ -26,6 +28,7 @@ export async function up(database) {
     `tokenHash CHAR(64) CHARACTER SET ascii PRIMARY KEY,
      userId ${ID_TYPE} NOT NULL,
      lastUsedAt DATETIME(3) NOT NULL,
+     INDEX sessions_by_last_use (lastUsedAt),
      FOREIGN KEY (userId) REFERENCES users (id)`,
   );
   await createTable(
@@ -38,5 +41,35 @@ export async function up(database) {
      vehicleClass VARCHAR(16) NOT NULL,
      seats TINYINT UNSIGNED NOT NULL,
      FOREIGN KEY (ownerId) REFERENCES users (id)`,
+  );
+  await createTable(database, 'userLocks', `userId ${ID_TYPE} PRIMARY KEY`);
+  await createTable(
+    database,
+    'passwordResets',
+    `tokenHash CHAR(64) CHARACTER SET ascii PRIMARY KEY,
+     userId ${ID_TYPE} NOT NULL,
+     expiresAt DATETIME(3) NOT NULL,
+     INDEX password_resets_by_expiry (expiresAt),
+     FOREIGN KEY (userId) REFERENCES users (id)`,
+  );
+  await createTable(
+    database,
+    'alertAreas',
+    `driverId ${ID_TYPE} PRIMARY KEY,
+     name VARCHAR(100) NULL,
+     lat DOUBLE NOT NULL,
+     lng DOUBLE NOT NULL,
+     radiusKm DOUBLE NOT NULL,
+     INDEX alert_areas_by_position (lat, lng, radiusKm),
+     FOREIGN KEY (driverId) REFERENCES users (id)`,
+  );
+  await createTable(
+    database,
+    'fleetMemberships',
+    `agencyId ${ID_TYPE} NOT NULL,
+     driverId ${ID_TYPE} NOT NULL,
+     PRIMARY KEY (agencyId, driverId),
+     FOREIGN KEY (agencyId) REFERENCES users (id),
+     FOREIGN KEY (driverId) REFERENCES users (id)`,
   );
 }

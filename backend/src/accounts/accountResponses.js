@@ -10,6 +10,8 @@ export const vehicleResponseSchema = z.object({
   seats: z.int(),
 });
 
+export const fleetMembershipResponseSchema = z.object({ agencyId: z.guid(), companyName: z.string() });
+
 export const userResponseSchema = z.object({
   id: z.guid(),
   email: z.string(),
@@ -23,6 +25,11 @@ export const userResponseSchema = z.object({
   deletionRequestedAt: z.iso.datetime().nullable(),
   createdAt: z.iso.datetime(),
   vehicle: vehicleResponseSchema.nullable(),
+  isWhatsappAvailable: z.boolean(),
+  alertArea: z
+    .object({ name: z.string().nullable(), lat: z.number(), lng: z.number(), radiusKm: z.number() })
+    .nullable(),
+  fleets: z.array(fleetMembershipResponseSchema),
 });
 
 export const sessionResponseSchema = z.object({ token: z.string(), user: userResponseSchema });

@@ -1,6 +1,7 @@
-import { credentialsSchema, registrationSchema, Role, vehicleSchema } from '@kerbline/domain';
+import { credentialsSchema, profileChangesSchema, registrationSchema, Role, vehicleSchema } from '@kerbline/domain';
+import { emptyResponseSchema } from '../http/commonSchemas.js';
 import { sessionResponseSchema, userResponseSchema, vehicleResponseSchema } from './accountResponses.js';
-import { getProfile, saveVehicle } from './profile.js';
+import { getProfile, saveVehicle, updateProfile } from './profile.js';
 import { registerUser } from './registerUser.js';
 import { endSession } from './sessions.js';
 import { signIn } from './signIn.js';
@@ -19,6 +20,7 @@ export function registerAccountRoutes(app, context) {
   });
 
   app.post('/auth/logout', {
+    schema: { response: { 204: emptyResponseSchema } },
     handler: async (request, reply) => {
       await endSession(context, request.user);
       return reply.code(204).send();
@@ -28,6 +30,11 @@ export function registerAccountRoutes(app, context) {
   app.get('/me', {
     schema: { response: { 200: userResponseSchema } },
     handler: (request) => getProfile(context, request.user.id),
+  });
+
+  app.patch('/me', {
+    schema: { body: profileChangesSchema, response: { 200: userResponseSchema } },
+    handler: (request) => updateProfile(context, request.user, request.body),
   });
 
   app.put('/me/vehicle', {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Role } from '@kerbline/domain';
 import { hash as hashPassword } from '@node-rs/argon2';
 import { isDuplicateKeyError } from '../database/connection.js';
+import { runTransaction } from '../database/transaction.js';
 import { ConflictError } from '../http/errors.js';
 import { getProfile } from './profile.js';
 import { startSession } from './sessions.js';
@@ -16,7 +17,7 @@ export async function registerUser(context, { password, companyName, ...fields }
     createdAt: context.clock.now(),
   };
   try {
-    await insertUser(context.database, user);
+    await runTransaction(context, ({ database }) => insertUser(database, user));
   } catch (error) {
     throw isDuplicateKeyError(error) ? new ConflictError('email_taken', 'An account with this email exists') : error;
   }

@@ -1,6 +1,8 @@
 import { getMinutesBetween, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@kerbline/domain';
+import { BusTopic } from '../realtime/eventBus.js';
 import { deleteSession, findSession, insertSession, updateSessionLastUse } from './sessionRepository.js';
 import { generateToken, hashToken } from './tokens.js';
+import { updateUser } from './userRepository.js';
 
 const SESSION_IDLE_TIMEOUT_MINUTES = 90 * MINUTES_PER_DAY;
 
@@ -31,6 +33,8 @@ export async function authenticateToken({ database, clock }, token) {
   return { id: session.userId, role: session.role, tokenHash };
 }
 
-export async function endSession({ database }, user) {
+export async function endSession({ database, eventBus }, user) {
+  await updateUser(database, user.id, { pushToken: null });
   await deleteSession(database, user.tokenHash);
+  eventBus.publish(BusTopic.SESSIONS_REVOKED, { userId: user.id, tokenHash: user.tokenHash });
 }

@@ -1,6 +1,6 @@
 import buildSerializer from 'fast-json-stringify';
 import { z } from 'zod';
-import { ValidationError } from './errors.js';
+import { NotFoundError, ValidationError } from './errors.js';
 
 function describeConstraint(issue) {
   switch (issue.code) {
@@ -34,7 +34,12 @@ export function toValidationError(zodError, rootName) {
 export function compileValidator({ schema, httpPart }) {
   return (input) => {
     const { data, error } = schema.safeParse(input ?? {});
-    return error ? { error: toValidationError(error, httpPart) } : { value: data };
+    if (!error) {
+      return { value: data };
+    }
+    // A malformed id in the path names no resource.
+    const isPathError = httpPart === 'params';
+    return { error: isPathError ? new NotFoundError('Resource', input.id) : toValidationError(error, httpPart) };
   };
 }
 

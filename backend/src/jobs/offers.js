@@ -1,0 +1,20 @@
+import { runTransaction } from '../database/transaction.js';
+import { getJobAccessForUpdate } from './jobAccess.js';
+import { sendJobAlerts } from './jobNotifications.js';
+import { saveJobVersion } from './transitionJob.js';
+
+/** Moves the locked, offered `job` to every driver's pool. */
+export async function moveOfferToPool(transaction, job) {
+  const poolJob = await saveJobVersion(transaction, job, { offeredDriverId: null, offerExpiresAt: null });
+  await sendJobAlerts(transaction, poolJob, { cause: 'posted', excludedDriverId: job.offeredDriverId });
+}
+
+/** Only the poster and the offered driver see an offered job. Without an offer nothing changes, so a retry succeeds. */
+export function endOffer(context, user, jobId) {
+  return runTransaction(context, async (transaction) => {
+    const { job } = await getJobAccessForUpdate(transaction, user, jobId);
+    if (job.offeredDriverId) {
+      await moveOfferToPool(transaction, job);
+    }
+  });
+}

@@ -1,0 +1,7 @@
+export function findPayoutAccount(database, userId) {
+  return database.selectFrom('payoutAccounts').selectAll().where('userId', '=', userId).executeTakeFirst();
+}
+
+export async function upsertPayoutAccount(database, account) {
+  await database.insertInto('payoutAccounts').values(account).onDuplicateKeyUpdate(account).execute();
+}

@@ -1,0 +1,3 @@
+export async function insertPayout(database, payout) {
+  await database.insertInto('payouts').values(payout).execute();
+}
