@@ -21,6 +21,8 @@ export const activeJob = {
   arrived: "You've arrived",
   sharingLocation: 'Sharing location',
   sharingPaused: 'Sharing paused',
+  noStreetMap: 'Street map unavailable',
+  notificationChannel: 'Jobs and reminders',
   trackingTitle: 'Job in progress',
   trackingMessage: 'Your location is shared with the agency until the job ends.',
   waitingSince: 'Waiting since {{time}}',

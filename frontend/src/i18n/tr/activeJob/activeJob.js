@@ -21,6 +21,8 @@ export const activeJob = {
   arrived: 'Vardınız',
   sharingLocation: 'Konum paylaşılıyor',
   sharingPaused: 'Paylaşım durakladı',
+  noStreetMap: 'Sokak haritası kullanılamıyor',
+  notificationChannel: 'İşler ve hatırlatmalar',
   trackingTitle: 'İş devam ediyor',
   trackingMessage: 'Konumunuz iş bitene kadar acenteyle paylaşılır.',
   waitingSince: 'Bekleme başlangıcı {{time}}',
