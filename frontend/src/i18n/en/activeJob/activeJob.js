@@ -11,7 +11,7 @@ export const activeJob = {
   stages: { arriving: 'Arriving', en_route: 'En route', picked_up: 'Picked up', dropped_off: 'Dropped off' },
   stageProgress: 'Stage {{number}} of {{total}}: {{stage}}',
   confirmFrom: 'You can confirm from {{time}}.',
-  departureHint: 'Tap as you set off. Your location is then shared until the job ends.',
+  departureHint: 'This shares your location until the job ends.',
   photoHint: 'Take a photo to unlock drop-off.',
   enRouteHeading: 'En route · pickup at {{time}}',
   openNavigation: 'Open navigation',

@@ -11,7 +11,7 @@ export const activeJob = {
   stages: { arriving: 'Onay', en_route: 'Yolda', picked_up: 'Alındı', dropped_off: 'Bırakıldı' },
   stageProgress: 'Aşama {{number}} / {{total}}: {{stage}}',
   confirmFrom: 'Onayın açılacağı zaman: {{time}}.',
-  departureHint: 'Yola çıkarken dokunun. Konumunuz iş bitene kadar paylaşılır.',
+  departureHint: 'Konumunuz iş bitene kadar paylaşılır.',
   photoHint: 'İşi bitirmek için fotoğraf çekin.',
   enRouteHeading: 'Yolda · alış saati {{time}}',
   openNavigation: 'Navigasyonu aç',

@@ -1,12 +1,11 @@
 import { getStageStatus, JobStatus } from '@kerbline/domain';
 import { useEffect, useRef } from 'react';
-import { EvidencePhotoList, JobNotes, JobStatusBadge, JobTimeline } from '../../../components/job';
+import { EvidencePhotoList, JobStatusBadge } from '../../../components/job';
 import { NavigationHeader, ScrollScreen } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatPickupTime, formatPosterName } from '../../../i18n/formatJob';
 import { ConfirmationCard } from './ConfirmationCard';
 import { EnRouteLayout } from './EnRouteLayout';
-import { NetEarningsCard } from './NetEarningsCard';
 import { JobNotices } from './notices/JobNotices';
 import { PermissionNotices } from './notices/PermissionNotices';
 import { OnBoardCards } from './OnBoardCards';
@@ -39,9 +38,6 @@ function OverviewLayout({ job, query, footer }) {
       <ConfirmationCard job={job} />
       <PermissionNotices job={job} />
       {isOnBoard ? <OnBoardCards job={job} /> : <TripCards job={job} />}
-      <JobNotes job={job} />
-      <NetEarningsCard job={job} />
-      <JobTimeline job={job} />
       <EvidencePhotoList job={job} />
       <ReturnJobList job={job} />
     </ScrollScreen>

@@ -19,8 +19,6 @@ import { StageIndicator } from './StageIndicator';
 import { TripStops } from './TripStops';
 import { WaitingTimer } from './WaitingTimer';
 
-const MARKER_CLEARANCE = 32;
-
 function PickupHeader({ job, style, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -65,7 +63,7 @@ export function EnRouteLayout({ job, query, stageRecorder, footer }) {
         isInteractive
         job={job}
         progress={progress}
-        padding={{ top: headerTop + headerHeight + MARKER_CLEARANCE }}
+        topInset={headerTop + headerHeight}
         bottomInset={RADIUS.sheet}
         style={styles.map}
       />

@@ -1,11 +1,13 @@
 import { JobEventType, JobStatus, PaymentMethod } from '@kerbline/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { JobNotes, JobTimeline } from '../../../components/job';
 import { Banner, Card, Column, Typography } from '../../../components/ui';
 import { formatAmount } from '../../../i18n/format';
 import { splitAddress } from '../../../i18n/formatJob';
 import { SPACING } from '../../../theme';
 import { DraftPhotoCard } from '../camera/DraftPhotoCard';
+import { NetEarningsCard } from './NetEarningsCard';
 import { PassengerRow } from './PassengerRow';
 import { ArrivalRow } from './route/ArrivalRow';
 import { NextStopMap } from './route/NextStopMap';
@@ -52,9 +54,12 @@ export function OnBoardCards({ job }) {
           title={t('jobNotices.cash', { amount: formatAmount(job.earnings, job.currency) })}
         />
       )}
+      <JobTimeline job={job} />
       <Card>
         <PassengerRow job={job} />
       </Card>
+      <JobNotes job={job} />
+      <NetEarningsCard job={job} />
     </>
   );
 }

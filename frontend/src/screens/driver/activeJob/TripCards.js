@@ -1,13 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { RouteMap } from '../../../components/map';
+import { JobNotes, JobTimeline } from '../../../components/job';
 import { Card, Divider } from '../../../components/ui';
 import { SPACING } from '../../../theme';
 import { NavigationButton } from './route/NavigationButton';
-import { SharingBadge } from './route/SharingBadge';
+import { WholeRouteMap } from './route/WholeRouteMap';
+import { NetEarningsCard } from './NetEarningsCard';
 import { PassengerRow } from './PassengerRow';
 import { TripStops } from './TripStops';
 
-/** The stops, the passenger and the route, before the passenger is on board. */
+/** The details of a job before the passenger is on board. */
 export function TripCards({ job }) {
   return (
     <>
@@ -16,17 +17,18 @@ export function TripCards({ job }) {
         <Divider />
         <PassengerRow job={job} />
       </Card>
+      <JobNotes job={job} />
+      <NetEarningsCard job={job} />
       <Card isFlush>
-        <RouteMap job={job} style={styles.map}>
-          <SharingBadge job={job} />
-        </RouteMap>
+        <WholeRouteMap job={job} style={styles.map} />
         <NavigationButton job={job} isCompact style={styles.navigationButton} />
       </Card>
+      <JobTimeline job={job} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200 },
+  map: { height: 232 },
   navigationButton: { margin: SPACING.md },
 });

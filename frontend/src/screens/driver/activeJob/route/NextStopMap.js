@@ -1,47 +1,55 @@
 import { useTranslation } from 'react-i18next';
-import { buildStopMarkers, FittedMap, RouteMap, VehicleMarker } from '../../../../components/map';
+import { StyleSheet, View } from 'react-native';
+import { buildStopMarkers, FittedMap, VehicleMarker } from '../../../../components/map';
+import { StopLabel } from '../../../../components/map/StopMarker';
+import { SPACING } from '../../../../theme';
 import { getNextStop } from './routeProgress';
 import { SharingBadge } from './SharingBadge';
+import { WholeRouteMap } from './WholeRouteMap';
 
-const SIDE_PADDING = 56;
-const BOTTOM_PADDING = 48;
+// Leaves room for the stop's label at the right, and for the sharing badge at the bottom.
+const PADDING = { left: 48, right: 104, bottom: 52 };
 // About 100 m. The map follows the driver in steps, so that it holds still in traffic.
 const FIT_KEY_DECIMALS = 3;
 
+function buildMarkers({ name, point }, label, position) {
+  const labelElement = (
+    <View style={styles.label}>
+      <StopLabel label={label} />
+    </View>
+  );
+  return [
+    ...buildStopMarkers({ point, isDropoff: name === 'dropoff' }),
+    { id: label, point, anchor: { x: 0, y: 0.5 }, zIndex: 1, element: labelElement },
+    { id: 'driver', point: position, zIndex: 3, element: <VehicleMarker /> },
+  ];
+}
+
 /** The driver and the way to the next stop, or the whole route of `job` while `progress` is null. */
-export function NextStopMap({ job, progress, padding, bottomInset = 0, ...otherProps }) {
+export function NextStopMap({ job, progress, topInset = 0, bottomInset = 0, ...mapProps }) {
   const { t } = useTranslation();
-  const mapProps = {
-    padding: { left: SIDE_PADDING, right: SIDE_PADDING, bottom: bottomInset + BOTTOM_PADDING, ...padding },
-    attributionInset: bottomInset,
-    children: <SharingBadge job={job} bottomInset={bottomInset} />,
-    ...otherProps,
-  };
   if (!progress) {
-    return <RouteMap key={padding?.top} job={job} {...mapProps} />;
+    return <WholeRouteMap job={job} topInset={topInset} bottomInset={bottomInset} {...mapProps} />;
   }
   const { position, line } = progress;
-  const { name, point } = getNextStop(job);
-  const stopMarkers = buildStopMarkers({
-    point,
-    isDropoff: name === 'dropoff',
-    label: name === 'pickup' ? t('job.pickup') : undefined,
-    isLabelBelow: point.lat < position.lat,
-  });
-  const driverMarker = { id: 'driver', point: position, zIndex: 3, element: <VehicleMarker /> };
+  const stop = getNextStop(job);
+  const roundedPosition = [position.lat, position.lng].map((degrees) => degrees.toFixed(FIT_KEY_DECIMALS));
   return (
     <FittedMap
       label={t('job.routeMap')}
-      fitPoints={[position, point, ...line.points]}
-      fitKey={[
-        line.id,
-        padding?.top,
-        position.lat.toFixed(FIT_KEY_DECIMALS),
-        position.lng.toFixed(FIT_KEY_DECIMALS),
-      ].join()}
+      fitPoints={[position, stop.point, ...line.points]}
+      fitKey={[line.id, topInset, ...roundedPosition].join()}
+      padding={{ ...PADDING, top: topInset + SPACING.xxl, bottom: bottomInset + PADDING.bottom }}
+      attributionInset={bottomInset}
       lines={[line]}
-      markers={[...stopMarkers, driverMarker]}
+      markers={buildMarkers(stop, t(`job.${stop.name}`), position)}
       {...mapProps}
-    />
+    >
+      <SharingBadge job={job} bottomInset={bottomInset} />
+    </FittedMap>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { paddingLeft: SPACING.lg },
+});
