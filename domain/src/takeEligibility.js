@@ -16,7 +16,8 @@ export function findOverlappingJob(job, driverJobs) {
   return driverJobs.find((otherJob) => otherJob.id !== job.id && isActive(otherJob) && doJobsOverlap(job, otherJob));
 }
 
-function getVehicleError(job, vehicle) {
+/** Returns the code of the rule by which `vehicle` does not suit `job`, or null. */
+export function getVehicleError(job, vehicle) {
   if (!vehicle) {
     return 'vehicle_required';
   }

@@ -15,8 +15,12 @@ const UNSCHEDULED_IATA_CODE_SCORE = 6;
 // Sizes are on the scale of log10(population). Most transfers start or end at an airport, so airports rank high.
 const LARGE_AIRPORT_SIZE = 8.5;
 const SCHEDULED_AIRPORT_SIZE = 6;
-const LOCAL_PLACE_SIZE = 5;
+const LOCAL_PLACE_SIZE = 6;
+const STREET_SIZE = 4;
 const MIN_SIZE = 3;
+
+// A match with a typo that scores this far below the best match is noise.
+const MAX_TYPO_SCORE_GAP = 8;
 
 const MAX_PROXIMITY_SCORE = 5;
 const FULL_PROXIMITY_KM = 10;
@@ -65,7 +69,7 @@ function getSizeScore(place) {
     case PlaceKind.TOWN:
       return Math.max(MIN_SIZE, Math.log10(place.population));
     case PlaceKind.STREET:
-      return MIN_SIZE;
+      return STREET_SIZE;
     default:
       return LOCAL_PLACE_SIZE;
   }
@@ -79,10 +83,15 @@ function getProximityScore(place, origin) {
 /** Returns the distinct places of `matches`, best first. `origin` is the point to prefer places near, or null. */
 export function rankMatches(matches, { terms, origin }) {
   const queryCode = terms.join('').slice(TERM_PREFIX.length).toUpperCase();
-  const scoredPlaces = matches.map((match) => {
-    const { place } = match;
+
+  function scoreMatch(match) {
+    const { place, hasTypo } = match;
     const textScore = place.iataCode === queryCode ? getIataCodeScore(place) : getTextScore(match, terms);
-    return { place, score: textScore + getSizeScore(place) + (origin ? getProximityScore(place, origin) : 0) };
-  });
-  return [...new Set(scoredPlaces.sort((a, b) => b.score - a.score).map(({ place }) => place))];
+    const proximityScore = origin ? getProximityScore(place, origin) : 0;
+    return { place, hasTypo, score: textScore + getSizeScore(place) + proximityScore };
+  }
+
+  const sortedMatches = matches.map(scoreMatch).sort((a, b) => b.score - a.score);
+  const isRelevant = ({ hasTypo, score }) => !hasTypo || sortedMatches[0].score - score <= MAX_TYPO_SCORE_GAP;
+  return [...new Set(sortedMatches.filter(isRelevant).map(({ place }) => place))];
 }

@@ -1,5 +1,6 @@
 import { PlaceKind } from '@kerbline/domain';
 import { z } from 'zod';
+import { createPageResponseSchema } from '../http/commonSchemas.js';
 import { findTimeZone } from './timeZones.js';
 
 export const placeResponseSchema = z.object({
@@ -12,10 +13,7 @@ export const placeResponseSchema = z.object({
   tz: z.string(),
 });
 
-export const placeListResponseSchema = z.object({
-  items: z.array(placeResponseSchema),
-  nextCursor: z.string().nullable(),
-});
+export const placeListResponseSchema = createPageResponseSchema(placeResponseSchema);
 
 /** Returns the address that a job stores for `place`: "Name, rest of address". */
 export function formatAddress(place) {

@@ -1,5 +1,6 @@
 import { latitudeSchema, longitudeSchema, MAX_ADDRESS_LENGTH } from '@kerbline/domain';
 import { z } from 'zod';
+import { createNumericTextSchema, pageQuerySchema } from '../http/commonSchemas.js';
 import { findNearestPlace } from './findNearestPlace.js';
 import { loadLocalPlaces } from './localPlaces.js';
 import { placeListResponseSchema, placeResponseSchema } from './placeResponses.js';
@@ -7,20 +8,17 @@ import { listRecentPlaces } from './recentPlaceRepository.js';
 import { searchPlaces } from './searchPlaces.js';
 
 const DEFAULT_RESULT_COUNT = 10;
-const MAX_RESULT_COUNT = 100;
-
-const numberTextSchema = z.string().trim().min(1).transform(Number);
 
 const pointQuerySchema = z.object({
-  lat: numberTextSchema.pipe(latitudeSchema),
-  lng: numberTextSchema.pipe(longitudeSchema),
+  lat: createNumericTextSchema(latitudeSchema),
+  lng: createNumericTextSchema(longitudeSchema),
 });
 
 const searchQuerySchema = pointQuerySchema
   .partial()
   .extend({
     query: z.string().trim().max(MAX_ADDRESS_LENGTH, 'address_too_long').default(''),
-    limit: numberTextSchema.pipe(z.int().min(1).max(MAX_RESULT_COUNT)).default(DEFAULT_RESULT_COUNT),
+    limit: pageQuerySchema.shape.limit.unwrap().default(DEFAULT_RESULT_COUNT),
   })
   .refine(({ lat, lng }) => lat === undefined || lng !== undefined, { path: ['lng'], error: 'required' })
   .refine(({ lat, lng }) => lng === undefined || lat !== undefined, { path: ['lat'], error: 'required' });

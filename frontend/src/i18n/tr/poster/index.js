@@ -1,1 +1,5 @@
-export const poster = {};
+export * from './fleet';
+export * from './jobForm';
+export * from './place';
+export * from './posted';
+export * from './transfer';
