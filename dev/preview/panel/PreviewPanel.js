@@ -41,7 +41,7 @@ export function PreviewPanel({ frameRef }) {
       </Gradient>
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
       {phone && (
-        <Row align="flex-start" isWrapping style={styles.columns}>
+        <Row gap="xl" align="flex-start" isWrapping style={styles.columns}>
           <Column gap="md" style={styles.column}>
             <AccountSection runControl={runControl} />
             <PhoneSettingsSection settings={phone.settings} runControl={runControl} />
@@ -65,6 +65,6 @@ export function PreviewPanel({ frameRef }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
-  columns: { columnGap: SPACING.lg, rowGap: SPACING.md },
+  columns: { rowGap: SPACING.md },
   column: { flexGrow: 1, flexBasis: 340 },
 });

@@ -45,7 +45,7 @@ export const confirmation = {
   timeLeft: '{{duration}} left to confirm',
   consequence: "After {{deadline}} the job returns to the pool and your {{fee}} fee isn't refunded.",
   consequenceWithoutFee: 'After {{deadline}} the job returns to the pool.',
-  queued: 'Your tap is saved on this phone. It counts only if it reaches Kerbline by {{deadline}}.',
+  queued: 'Your tap counts only if it reaches us by {{deadline}}. Keep Kerbline open until it sends.',
 };
 
 export const jobCompleted = {

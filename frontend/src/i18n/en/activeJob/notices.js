@@ -45,7 +45,7 @@ export const permissionNotices = {
 export const queue = {
   unsent_one: '{{count}} update waiting to send',
   unsent_other: '{{count}} updates waiting to send',
-  saved: 'Saved on this phone until you reconnect.',
+  saved: "Saved on this phone. Open Kerbline when you're back online.",
   sending: 'Sending now. Keep Kerbline open.',
   uploading: 'Uploading your photo. Keep Kerbline open.',
   failedTitle: "A photo didn't send",

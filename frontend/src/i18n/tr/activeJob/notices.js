@@ -45,7 +45,7 @@ export const permissionNotices = {
 export const queue = {
   unsent_one: '{{count}} güncelleme gönderilmeyi bekliyor',
   unsent_other: '{{count}} güncelleme gönderilmeyi bekliyor',
-  saved: 'Bağlantı gelene kadar bu telefonda saklanır.',
+  saved: "Bu telefona kaydedildi. Bağlantı gelince Kerbline'ı açın.",
   sending: "Şimdi gönderiliyor. Kerbline'ı açık tutun.",
   uploading: "Fotoğrafınız yükleniyor. Kerbline'ı açık tutun.",
   failedTitle: 'Bir fotoğraf gönderilemedi',

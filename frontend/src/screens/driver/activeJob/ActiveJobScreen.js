@@ -1,7 +1,9 @@
 import { getStageStatus, JobStatus } from '@kerbline/domain';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EvidencePhotoList, JobStatusBadge } from '../../../components/job';
 import { NavigationHeader, ScrollScreen } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatPickupTime, formatPosterName } from '../../../i18n/formatJob';
 import { ConfirmationCard } from './ConfirmationCard';
@@ -14,8 +16,22 @@ import { StageFooter } from './StageFooter';
 import { TripCards } from './TripCards';
 import { useStageRecorder } from './useStageRecorder';
 
+function OverviewHeader({ job, isOnBoard }) {
+  const { t } = useTranslation();
+  const title = formatPickupTime(job, useServerNow());
+  const isNarrow = useIsNarrowLayout();
+
+  if (isNarrow) {
+    return <NavigationHeader title={title} subtitle={t(`job.statuses.${job.status}`)} />;
+  }
+  return (
+    <NavigationHeader title={title} subtitle={isOnBoard ? job.passengerName : formatPosterName(job)}>
+      <JobStatusBadge status={job.status} />
+    </NavigationHeader>
+  );
+}
+
 function OverviewLayout({ job, query, footer }) {
-  const now = useServerNow();
   const scrollRef = useRef(null);
   const isOnBoard = getStageStatus(job) === JobStatus.PICKED_UP;
 
@@ -24,16 +40,13 @@ function OverviewLayout({ job, query, footer }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [job.status, job.isConfirmationQueued]);
 
-  const header = (
-    <NavigationHeader
-      title={formatPickupTime(job, now)}
-      subtitle={isOnBoard ? job.passengerName : formatPosterName(job)}
-    >
-      <JobStatusBadge status={job.status} />
-    </NavigationHeader>
-  );
   return (
-    <ScrollScreen header={header} footer={footer} scrollRef={scrollRef} onRefresh={query.refetch}>
+    <ScrollScreen
+      header={<OverviewHeader job={job} isOnBoard={isOnBoard} />}
+      footer={footer}
+      scrollRef={scrollRef}
+      onRefresh={query.refetch}
+    >
       <JobNotices job={job} query={query} />
       <ConfirmationCard job={job} />
       <PermissionNotices job={job} />

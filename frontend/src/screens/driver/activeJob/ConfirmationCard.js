@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Card, Icon, Row, Typography } from '../../../components/ui';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatAmount, formatDuration } from '../../../i18n/format';
 import { formatConfirmationDeadline } from '../../../i18n/formatJob';
@@ -63,6 +64,7 @@ export function ConfirmationCard({ job }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useServerNow();
+  const isOnline = useIsOnline();
   if (!isAwaitingConfirmation(job)) {
     return null;
   }
@@ -80,7 +82,7 @@ export function ConfirmationCard({ job }) {
     <>
       {job.isConfirmationQueued && (
         <Banner
-          tone="danger"
+          tone={isOnline ? 'warning' : 'danger'}
           icon="alert-circle-outline"
           title={t('timeline.notConfirmedYet')}
           message={t('confirmation.queued', { deadline })}

@@ -70,8 +70,8 @@ export function EnRouteLayout({ job, query, stageRecorder, footer }) {
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <StageIndicator job={job} />
-          <JobNotices job={job} query={query} />
           <ArrivalRow job={job} progress={progress} />
+          <JobNotices job={job} query={query} />
           <Divider />
           <PassengerRow job={job} />
           <WaitingTimer job={job} stageRecorder={stageRecorder} />

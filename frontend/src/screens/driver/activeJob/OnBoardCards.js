@@ -46,7 +46,6 @@ export function OnBoardCards({ job }) {
   return (
     <>
       <DropoffCard job={job} />
-      {job.status === JobStatus.PICKED_UP && <DraftPhotoCard job={job} eventType={JobEventType.DROPPED_OFF} />}
       {job.paymentMethod === PaymentMethod.CASH && (
         <Banner
           tone="success"
@@ -54,6 +53,7 @@ export function OnBoardCards({ job }) {
           title={t('jobNotices.cash', { amount: formatAmount(job.earnings, job.currency) })}
         />
       )}
+      {job.status === JobStatus.PICKED_UP && <DraftPhotoCard job={job} eventType={JobEventType.DROPPED_OFF} />}
       <JobTimeline job={job} />
       <Card>
         <PassengerRow job={job} />

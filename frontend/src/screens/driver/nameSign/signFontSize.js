@@ -32,6 +32,7 @@ function countLines(wordWidthsEm, lineWidthEm) {
 /** Returns the largest font size at which `name` fits into `width` and `height` without breaking a word. */
 export function getSignFontSize(name, { width, height }) {
   const wordWidthsEm = name
+    .replace(/-/g, '- ')
     .split(/\s+/)
     .map((word) => [...word].reduce((widthEm, character) => widthEm + getCharacterWidthEm(character), 0));
   let fontSize = Math.floor(Math.min(MAX_FONT_SIZE, width / Math.max(...wordWidthsEm)));

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { buildTakenJob, NOW } from '../../../../__tests__/support/builders';
+import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { renderActiveJob } from '../../../../__tests__/support/renderActiveJob';
+import { pressButton } from '../../../../__tests__/support/renderApp';
+
+const DELAYED_PICKUP_AT = '2027-01-12T15:00:00.000Z';
+const DELAY = {
+  pickupAt: DELAYED_PICKUP_AT,
+  termsChangedAt: NOW,
+  events: [{ id: 'event-1', type: 'delayed', at: NOW, pickupAt: DELAYED_PICKUP_AT }],
+};
+
+test('shows the new pickup time after a delay', async () => {
+  const { changeJob } = await renderActiveJob(buildConfirmedJob('arriving'));
+
+  await changeJob(DELAY);
+
+  expect(await screen.findByText('Pickup delayed to 16:00')).toBeOnTheScreen();
+});
+
+test('warns when a delay makes the job overlap another', async () => {
+  const laterJob = buildTakenJob({ pickupAt: '2027-01-12T16:00:00.000Z', pickupArea: 'Sliema' });
+  const { changeJob } = await renderActiveJob(buildConfirmedJob('arriving'), { otherJobs: [laterJob] });
+
+  await changeJob(DELAY);
+
+  expect(await screen.findByText("You also have Sliema to St Julian's at 17:00.")).toBeOnTheScreen();
+});
+
+test('offers a refunded release after a delay', async () => {
+  await renderActiveJob(buildConfirmedJob('arriving', DELAY));
+
+  await pressButton('Release it and get €15.00 back');
+
+  expect(await screen.findByText('Your €15.00 fee will be refunded')).toBeOnTheScreen();
+});
+
+test('says that the details changed after an edit', async () => {
+  const { changeJob } = await renderActiveJob(buildTakenJob());
+
+  await changeJob({ notes: 'Child seat', events: [{ id: 'event-1', type: 'edited', at: NOW }] });
+
+  expect(await screen.findByText('Job details changed')).toBeOnTheScreen();
+});
+
+test('warns a driver who has not left 30 minutes before pickup', async () => {
+  await renderActiveJob(buildConfirmedJob('arriving'), { now: '2027-01-12T13:01:00.000Z' });
+
+  expect(await screen.findByText('Time to leave for the pickup')).toBeOnTheScreen();
+});
+
+test('states the refund when the poster cancels', async () => {
+  const { changeJob } = await renderActiveJob(buildConfirmedJob('arriving'));
+  const assignment = { endEventType: 'cancelled', feeOutcome: 'refunded', fee: 1500, currency: 'EUR' };
+
+  await changeJob({ status: 'cancelled', assignment });
+
+  expect(await screen.findByText('Lantern Bay Transfers cancelled it. Your €15.00 fee is refunded.')).toBeOnTheScreen();
+});
+
+test('says that no reminder can appear when notifications are denied', async () => {
+  await renderActiveJob(buildTakenJob(), { permissions: { localNotifications: 'denied' } });
+
+  expect(await screen.findByText("This phone can't remind you before the deadline.")).toBeOnTheScreen();
+});
