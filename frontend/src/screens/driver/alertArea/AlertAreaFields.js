@@ -7,7 +7,7 @@ import { PlaceField } from '../../../components/place/PlaceField';
 import { Card, SectionHeader, SegmentedControl } from '../../../components/ui';
 import { translateFieldError } from '../../../i18n/errorMessages';
 
-const RADIUS_OPTIONS_KM = [10, 25, 50, 100];
+const PRESET_RADII_KM = [10, 25, 50, 100];
 
 function AlertAreaMap({ center, radiusKm }) {
   const { t } = useTranslation();
@@ -29,7 +29,9 @@ function AlertAreaMap({ center, radiusKm }) {
 export function AlertAreaFields({ form: { control } }) {
   const { t } = useTranslation();
   const { field: center, fieldState } = useController({ control, name: 'center' });
-  const { field: radius } = useController({ control, name: 'radiusKm' });
+  const { field: radius, formState } = useController({ control, name: 'radiusKm' });
+  // The API accepts any radius, so the saved one may not be a preset.
+  const radiiKm = [...new Set([...PRESET_RADII_KM, formState.defaultValues.radiusKm])].sort((a, b) => a - b);
   return (
     <>
       <PlaceField
@@ -42,7 +44,7 @@ export function AlertAreaFields({ form: { control } }) {
       <SectionHeader title={t('alertArea.radius')} />
       <SegmentedControl
         label={t('alertArea.radius')}
-        options={RADIUS_OPTIONS_KM.map((value) => ({ value, label: t('units.kilometers', { value }) }))}
+        options={radiiKm.map((value) => ({ value, label: t('units.kilometers', { value }) }))}
         value={radius.value}
         onChange={radius.onChange}
       />

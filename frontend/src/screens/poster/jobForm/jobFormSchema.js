@@ -8,6 +8,11 @@ function isSameStop(pickup, dropoff) {
   return pickup.address === dropoff.address && getDistanceKm(pickup, dropoff) === 0;
 }
 
+/** The form has one field for the address, area and coordinates of a stop. */
+function toFormFieldName(jobFieldName) {
+  return jobFieldName.replace(/(Address|Area|Lat|Lng)$/, '');
+}
+
 /** Converts the form's values to the API's fields. `inputErrors` has a code for each value that cannot be converted. */
 export function convertFormValues({ pickup, dropoff, ...values }) {
   const time = parsePickupTimeInput(values.pickupAt, pickup?.tz ?? getDeviceTimeZone());
@@ -48,7 +53,9 @@ export function createJobFormSchema(getRuleErrors) {
   return z.transform((values, context) => {
     const { fields, inputErrors } = convertFormValues(values);
     const { data, error } = jobFieldsSchema.safeParse(fields);
-    const schemaErrors = Object.fromEntries((error?.issues ?? []).map(({ path, message }) => [path[0], message]));
+    const schemaErrors = Object.fromEntries(
+      (error?.issues ?? []).map(({ path, message }) => [toFormFieldName(path[0]), message]),
+    );
 
     for (const [field, message] of Object.entries({ ...getRuleErrors(fields), ...schemaErrors, ...inputErrors })) {
       context.issues.push({ code: 'custom', path: [field], message, input: values[field] });

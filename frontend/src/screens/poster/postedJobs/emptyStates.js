@@ -38,6 +38,7 @@ export function EmptySearchResult({ tabCounts, onSelectTab, onClearSearch }) {
     return (
       <EmptyState isCompact icon="search" title={t('posted.otherTabTitle')} message={t('posted.otherTabMessage')}>
         <Button
+          variant="link"
           label={t('posted.showTab', { tab: t(`posted.tabs.${matchingTab}`) })}
           onPress={() => onSelectTab(matchingTab)}
         />
@@ -46,7 +47,7 @@ export function EmptySearchResult({ tabCounts, onSelectTab, onClearSearch }) {
   }
   return (
     <EmptyState isCompact icon="search" title={t('posted.noMatchTitle')} message={t('posted.noMatchMessage')}>
-      <Button label={t('posted.showAll')} onPress={onClearSearch} />
+      <Button variant="link" label={t('posted.showAll')} onPress={onClearSearch} />
     </EmptyState>
   );
 }

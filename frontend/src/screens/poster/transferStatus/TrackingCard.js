@@ -10,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RouteMap } from '../../../components/map';
+import { listBoundingPoints } from '../../../components/place/boundingPoints';
 import { Card, Row, Typography } from '../../../components/ui';
 import { formatAge, formatDuration } from '../../../i18n/format';
 import { formatRouteDistance } from '../../../i18n/formatJob';
@@ -18,12 +19,15 @@ import { SPACING } from '../../../theme';
 // The phone reports about every 15 s, so an older position means that it lost its signal or permission.
 const STALE_LOCATION_MINUTES = 5;
 
-function listMismatchCircles(job) {
-  if (!job.mismatchEventType) {
-    return [];
-  }
+/** Returns map props that draw the tolerance around the stop of a location mismatch, and frame it with the driver. */
+function buildMismatchMapProps(job, driverPoint) {
   const center = job.mismatchEventType === JobEventType.PICKED_UP ? getPickupPoint(job) : getDropoffPoint(job);
-  return [{ id: job.mismatchEventType, center, radiusMeters: LOCATION_TOLERANCE_METERS }];
+  const circles = [{ id: job.mismatchEventType, center, radiusMeters: LOCATION_TOLERANCE_METERS }];
+  if (!driverPoint) {
+    return { circles };
+  }
+  const fitPoints = [driverPoint, ...listBoundingPoints(center, LOCATION_TOLERANCE_METERS / 1000)];
+  return { circles, fitPoints, fitKey: JSON.stringify(fitPoints) };
 }
 
 function MapCaption({ title, detail, color }) {
@@ -58,12 +62,13 @@ function LocationCaption({ job, now }) {
 export function TrackingCard({ job, now }) {
   const isTracked = isUnderway(job);
   const lastLocation = isTracked ? job.lastLocation : null;
+  const driverPoint = lastLocation && { lat: lastLocation.lat, lng: lastLocation.lng };
   return (
     <Card isFlush>
       <RouteMap
         job={job}
-        driverPoint={lastLocation && { lat: lastLocation.lat, lng: lastLocation.lng }}
-        circles={listMismatchCircles(job)}
+        driverPoint={driverPoint}
+        {...(job.mismatchEventType && buildMismatchMapProps(job, driverPoint))}
         style={styles.map}
       />
       {isTracked ? (

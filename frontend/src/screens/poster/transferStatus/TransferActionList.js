@@ -6,10 +6,10 @@ export function TransferActionList({ actions }) {
   const { colors } = useTheme();
   return (
     <ListCard>
-      {actions.map(({ name, label, icon, tone, isBusy, onPress }) => (
+      {actions.map(({ name, label, icon, isDestructive, isBusy, onPress }) => (
         <ListItem
           key={name}
-          leading={<IconTile icon={icon} tone={tone} />}
+          leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
           title={label}
           trailing={isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
           onPress={onPress}

@@ -7,8 +7,10 @@ import {
   ErrorState,
   ListSkeleton,
   NavigationHeader,
+  Row,
   ScrollScreen,
 } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatPickupTime, formatRoute } from '../../../i18n/formatJob';
 import { DriverCard } from './DriverCard';
@@ -36,14 +38,17 @@ export function TransferStatusScreen({ job, query }) {
   const now = useServerNow();
   const { primaryAction, otherActions, OpenSheet, closeSheet } = useTransferActions(job, now);
   const notice = findStatusNotice(job, now);
+  const isNarrow = useIsNarrowLayout();
 
+  const statusBadge = <JobStatusBadge status={job.status} />;
   const header = (
     <NavigationHeader title={formatPickupTime(job, now)} subtitle={formatRoute(job)}>
-      <JobStatusBadge status={job.status} />
+      {!isNarrow && statusBadge}
     </NavigationHeader>
   );
   const footer = primaryAction && (
     <SubmitButton
+      variant={primaryAction.isDestructive ? 'danger' : 'primary'}
       label={primaryAction.label}
       icon={primaryAction.icon}
       isBusy={primaryAction.isBusy}
@@ -52,6 +57,7 @@ export function TransferStatusScreen({ job, query }) {
   );
   return (
     <ScrollScreen header={header} footer={footer} onRefresh={query.refetch}>
+      {isNarrow && <Row>{statusBadge}</Row>}
       <ConnectivityBanner query={query} message={t('posted.offlineMessage')} />
       {notice && <Banner {...notice} />}
       <TrackingCard job={job} now={now} />

@@ -16,8 +16,8 @@ const SHEETS_BY_ACTION = {
 };
 
 /**
- * Returns what the poster can do with `job`, as `{ name, label, icon, onPress, isBusy? }`. `primaryAction` is the
- * likeliest next step, if there is one. `OpenSheet` is the sheet component that an action opened.
+ * Returns what the poster can do with `job`, as `{ name, label, icon, onPress, isBusy?, isDestructive? }`.
+ * `primaryAction` is the likeliest next step, if there is one. `OpenSheet` is the sheet that an action opened.
  */
 export function useTransferActions(job, now) {
   const { t } = useTranslation();
@@ -40,7 +40,12 @@ export function useTransferActions(job, now) {
       onPress: openReturnTrip,
     },
     { name: 'duplicate', icon: 'copy-outline', isPrimary: job.status === JobStatus.CANCELLED, onPress: openDuplicate },
-    isAllowed(JobEventType.CANCELLED) && { name: 'cancel', icon: 'close-circle-outline', tone: 'danger' },
+    isAllowed(JobEventType.CANCELLED) && {
+      name: 'cancel',
+      icon: 'close-circle-outline',
+      isPrimary: job.status === JobStatus.PROBLEM,
+      isDestructive: true,
+    },
   ]
     .filter(Boolean)
     .map((action) => ({
