@@ -8,8 +8,7 @@ import { connectDatabase } from '@kerbline/backend/src/database/connection.js';
 import { migrateDatabase } from '@kerbline/backend/src/database/migrateDatabase.js';
 import { createFileStorage } from '@kerbline/backend/src/gateways/fileStorage.js';
 import { createValhallaRoutingGateway } from '@kerbline/backend/src/gateways/valhallaRoutingGateway.js';
-import { startMonitor } from '@kerbline/backend/src/monitor/startMonitor.js';
-import { warmPlaceIndexes } from '@kerbline/backend/src/places/bundledPlaces.js';
+import { startServer } from '@kerbline/backend/src/startServer.js';
 import { createDatabaseOrExit, getDatabaseUrl } from './databaseServer.js';
 import { createAdjustableClock } from './fakes/adjustableClock.js';
 import { createFakeGateways } from './fakes/gateways/index.js';
@@ -32,6 +31,8 @@ const database = connectDatabase(databaseUrl);
 await migrateDatabase(database);
 
 const config = {
+  host: process.env.HOST || '127.0.0.1',
+  port: Number(process.env.PORT || DEFAULT_PORT),
   logLevel: 'warn',
   ibanEncryptionKey: Buffer.alloc(32),
   placesFile: process.env.PLACES_FILE || path.join(import.meta.dirname, 'seed/maltaPlaces.geojson'),
@@ -48,25 +49,12 @@ const app = await buildApp({
   registerPlugins: (server) => server.register(cors, PREVIEW_CORS_OPTIONS),
 });
 registerDevRoutes(app, app.context);
-warmPlaceIndexes();
 if (!process.argv.includes('--no-seed')) {
   await seedDemoData(app.context);
 }
-await app.listen({ host: process.env.HOST ?? '127.0.0.1', port: Number(process.env.PORT ?? DEFAULT_PORT) });
-const stopMonitor = startMonitor(app.context);
+const port = await startServer(app);
 
 // With PORT=0 the port is known only now.
-const { port } = app.server.address();
-config.publicUrl = `http://127.0.0.1:${port}`;
-console.log(`Backend: ${config.publicUrl}`);
+config.publicUrl = process.env.PUBLIC_URL || `http://127.0.0.1:${port}`;
+console.log(`Backend: http://127.0.0.1:${port}`);
 process.send?.({ port });
-
-async function stopServer() {
-  stopMonitor();
-  await app.close();
-  await database.destroy();
-  process.exit(0);
-}
-
-process.once('SIGINT', stopServer);
-process.once('SIGTERM', stopServer);

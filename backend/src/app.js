@@ -1,13 +1,19 @@
 import { registerAccountRoutes } from './accounts/accountRoutes.js';
+import { registerPasswordResetRoutes } from './accounts/passwordReset/passwordResetRoutes.js';
 import { authenticateToken } from './accounts/sessions.js';
 import { createBackgroundTasks } from './backgroundTasks.js';
+import { connectRedis } from './database/redisConnection.js';
+import { registerDeletionRoutes } from './deletion/deletionRoutes.js';
 import { registerDispatchRoutes } from './dispatch/dispatchRoutes.js';
+import { registerWebhookRoutes } from './dispatch/webhookRoutes.js';
 import { registerEarningsRoutes } from './earnings/earningsRoutes.js';
 import { registerEvidenceRoutes } from './evidence/evidenceRoutes.js';
 import { registerFleetRoutes } from './fleets/fleetRoutes.js';
 import { registerAuthentication, registerAuthorization } from './http/authentication.js';
 import { createHttpServer } from './http/createHttpServer.js';
 import { registerHealthRoutes } from './http/healthRoutes.js';
+import { registerOpenApi } from './http/openApi.js';
+import { registerRateLimits } from './http/rateLimits.js';
 import { registerJobListRoutes } from './jobs/jobListRoutes.js';
 import { registerJobRoutes } from './jobs/jobRoutes.js';
 import { registerNotificationRoutes } from './notifications/notificationRoutes.js';
@@ -15,11 +21,14 @@ import { registerPayoutAccountRoutes } from './payouts/payoutAccountRoutes.js';
 import { registerPlaceRoutes } from './places/placeRoutes.js';
 import { createInProcessEventBus } from './realtime/eventBus.js';
 import { registerHubRoutes } from './realtime/hubRoutes.js';
+import { createRedisEventBus } from './realtime/redisEventBus.js';
 
 const ROUTE_REGISTRARS = [
-  registerHubRoutes,
+  registerOpenApi,
   registerHealthRoutes,
+  registerHubRoutes,
   registerAccountRoutes,
+  registerPasswordResetRoutes,
   registerFleetRoutes,
   registerNotificationRoutes,
   registerPlaceRoutes,
@@ -29,6 +38,8 @@ const ROUTE_REGISTRARS = [
   registerEarningsRoutes,
   registerPayoutAccountRoutes,
   registerDispatchRoutes,
+  registerWebhookRoutes,
+  registerDeletionRoutes,
 ];
 
 /**
@@ -40,16 +51,19 @@ export async function buildApp({ config, database, clock, gateways, registerPlug
   const app = await createHttpServer({ config, clock });
   const logger = app.log;
   const backgroundTasks = createBackgroundTasks(logger);
-  const eventBus = createInProcessEventBus();
+  const redis = config.redis && (await connectRedis(config.redis.url, logger));
+  const eventBus = redis ? await createRedisEventBus(redis, config.redis, logger) : createInProcessEventBus();
   const context = { config, database, clock, gateways, logger, backgroundTasks, eventBus };
   app.decorate('context', context);
   app.addHook('onClose', async () => {
     await backgroundTasks.waitUntilIdle();
     eventBus.close();
+    redis?.disconnect();
   });
 
   await registerPlugins?.(app);
   registerAuthentication(app, (token) => authenticateToken(context, token));
+  await registerRateLimits(app, config, redis);
   registerAuthorization(app);
   for (const registerRoutes of ROUTE_REGISTRARS) {
     await registerRoutes(app, context);

@@ -7,6 +7,7 @@ import { scheduleDelivery } from '@kerbline/backend/src/notifications/deliverNot
 import {
   getMinutesBetween,
   getMinutesUntilPickup,
+  isOverdue,
   isTerminal,
   JobEventType,
   JobStatus,
@@ -71,7 +72,7 @@ async function seedJobs(context, users, now) {
   const existingJobs = await listDemoJobs(context.database);
   const existingIds = new Set(existingJobs.map(({ id }) => id));
 
-  const staleJobs = existingJobs.filter((job) => !isTerminal(job) && !scenariosById.has(job.id));
+  const staleJobs = existingJobs.filter((job) => (scenariosById.has(job.id) ? isOverdue(job, now) : !isTerminal(job)));
   for (const job of staleJobs) {
     await finishJob(context, job);
   }

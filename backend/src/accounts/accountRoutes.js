@@ -1,12 +1,38 @@
 import { credentialsSchema, profileChangesSchema, registrationSchema, Role, vehicleSchema } from '@kerbline/domain';
 import { emptyResponseSchema } from '../http/commonSchemas.js';
+import { createLimiter, getClientAddress } from '../http/rateLimits.js';
 import { sessionResponseSchema, userResponseSchema, vehicleResponseSchema } from './accountResponses.js';
 import { getProfile, saveVehicle, updateProfile } from './profile.js';
 import { registerUser } from './registerUser.js';
 import { endSession } from './sessions.js';
 import { signIn } from './signIn.js';
 
+const FAILED_SIGN_IN_LIMIT = {
+  subject: 'failed sign-ins per email and client address',
+  max: 10,
+  windowMinutes: 15,
+  getKey: (request) => `${request.body.email} ${getClientAddress(request)}`,
+};
+
+/** Counts the attempt first, which also bounds concurrent ones, and refunds it unless the credentials were wrong. */
+async function signInWithinLimit(context, limiter, request) {
+  await limiter.consume(request);
+  let isRejected = false;
+  try {
+    return await signIn(context, request.body);
+  } catch (error) {
+    isRejected = error.code === 'invalid_credentials';
+    throw error;
+  } finally {
+    if (!isRejected) {
+      await limiter.refund(request);
+    }
+  }
+}
+
 export function registerAccountRoutes(app, context) {
+  const signInLimiter = createLimiter(app, FAILED_SIGN_IN_LIMIT);
+
   app.post('/auth/register', {
     config: { isPublic: true },
     schema: { body: registrationSchema, response: { 201: sessionResponseSchema } },
@@ -16,7 +42,7 @@ export function registerAccountRoutes(app, context) {
   app.post('/auth/login', {
     config: { isPublic: true },
     schema: { body: credentialsSchema, response: { 200: sessionResponseSchema } },
-    handler: (request) => signIn(context, request.body),
+    handler: (request) => signInWithinLimit(context, signInLimiter, request),
   });
 
   app.post('/auth/logout', {

@@ -18,3 +18,11 @@ export async function updateSessionLastUse(database, tokenHash, lastUsedAt) {
 export async function deleteSession(database, tokenHash) {
   await database.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
+
+export async function deleteUserSessions(database, userId) {
+  await database.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export async function deleteSessionsUnusedSince(database, instant) {
+  await database.deleteFrom('sessions').where('lastUsedAt', '<=', instant).execute();
+}

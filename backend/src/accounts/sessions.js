@@ -1,6 +1,12 @@
-import { getMinutesBetween, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@kerbline/domain';
+import { getMinutesBetween, MINUTES_PER_DAY, MINUTES_PER_HOUR, subtractMinutes } from '@kerbline/domain';
 import { BusTopic } from '../realtime/eventBus.js';
-import { deleteSession, findSession, insertSession, updateSessionLastUse } from './sessionRepository.js';
+import {
+  deleteSession,
+  deleteSessionsUnusedSince,
+  findSession,
+  insertSession,
+  updateSessionLastUse,
+} from './sessionRepository.js';
 import { generateToken, hashToken } from './tokens.js';
 import { updateUser } from './userRepository.js';
 
@@ -37,4 +43,8 @@ export async function endSession({ database, eventBus }, user) {
   await updateUser(database, user.id, { pushToken: null });
   await deleteSession(database, user.tokenHash);
   eventBus.publish(BusTopic.SESSIONS_REVOKED, { userId: user.id, tokenHash: user.tokenHash });
+}
+
+export function deleteExpiredSessions({ database, clock }) {
+  return deleteSessionsUnusedSince(database, subtractMinutes(clock.now(), SESSION_IDLE_TIMEOUT_MINUTES));
 }

@@ -9,6 +9,6 @@ export async function migrateDatabase(database) {
   const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
   const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
   if (error) {
-    throw error;
+    throw new Error(`Cannot migrate the database at DATABASE_URL: ${error.message || error.code}`, { cause: error });
   }
 }

@@ -13,6 +13,7 @@ import { countEvidence } from '../evidence/evidenceRepository.js';
 import { assertNoFieldErrors, ConflictError, ForbiddenError, IdConflictError } from '../http/errors.js';
 import { getJobDetail } from '../jobs/getJobDetail.js';
 import { acceptsLateRecords, assertDriverMayReport, getJobAccessForUpdate } from '../jobs/jobAccess.js';
+import { publishDriverActivity } from '../jobs/publishJobChange.js';
 import { findEvent, insertEvent, listEvents } from '../jobs/timelineRepository.js';
 import { assertTransitionAllowed } from '../jobs/transitionJob.js';
 import { Relation } from '../jobs/visibility.js';
@@ -82,25 +83,32 @@ async function applyGuardedEvent(transaction, { job, assignment }, event) {
   await applyEvent(transaction, job, event);
 }
 
+/** Returns true if the event was stored as late. */
+async function storeEvent(transaction, user, jobId, fields) {
+  const access = await getJobAccessForUpdate(transaction, user, jobId);
+  const event = buildEvent(access, user, fields);
+  if (await isAlreadyRecorded(transaction.database, access.job, event)) {
+    return false;
+  }
+  if (!isActorPermitted(event)) {
+    throw new ForbiddenError(`Actor "${event.actor}" may not record event "${event.type}"`);
+  }
+  if (event.actor === Actor.DRIVER) {
+    assertDriverMayReport(access, event.type);
+  }
+  if (isLateEvent(access, event)) {
+    await storeLateEvent(transaction, access, event);
+    return true;
+  }
+  await applyGuardedEvent(transaction, access, event);
+  return false;
+}
+
 /** Records a driver's or a poster's event and returns the job. A repeated `fields.id` changes nothing. */
 export async function recordEvent(context, user, jobId, fields) {
-  await runTransaction(context, async (transaction) => {
-    const access = await getJobAccessForUpdate(transaction, user, jobId);
-    const event = buildEvent(access, user, fields);
-    if (await isAlreadyRecorded(transaction.database, access.job, event)) {
-      return;
-    }
-    if (!isActorPermitted(event)) {
-      throw new ForbiddenError(`Actor "${event.actor}" may not record event "${event.type}"`);
-    }
-    if (event.actor === Actor.DRIVER) {
-      assertDriverMayReport(access, event.type);
-    }
-    if (isLateEvent(access, event)) {
-      await storeLateEvent(transaction, access, event);
-    } else {
-      await applyGuardedEvent(transaction, access, event);
-    }
-  });
+  const isLate = await runTransaction(context, (transaction) => storeEvent(transaction, user, jobId, fields));
+  if (isLate) {
+    await publishDriverActivity(context, jobId, user.id);
+  }
   return getJobDetail(context, user, jobId);
 }

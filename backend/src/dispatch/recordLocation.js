@@ -16,6 +16,6 @@ export async function recordLocation(context, user, jobId, location) {
     throw new ConflictError('invalid_transition', `A location is not accepted in status "${job.status}"`);
   }
   if (await updateLastLocation(context.database, job.assignmentId, location)) {
-    await publishDriverActivity(context, job, user.id);
+    await publishDriverActivity(context, jobId, user.id);
   }
 }

@@ -1,3 +1,5 @@
+import { countRows } from '../database/countRows.js';
+
 export async function insertEvidence(database, evidence) {
   await database.insertInto('evidence').values(evidence).execute();
 }
@@ -7,11 +9,6 @@ export function findEvidence(database, evidenceId) {
 }
 
 /** `criteria` maps columns to the values that they must have. */
-export async function countEvidence(database, criteria) {
-  const { photoCount } = await database
-    .selectFrom('evidence')
-    .select(database.fn.countAll().as('photoCount'))
-    .where((builder) => builder.and(criteria))
-    .executeTakeFirst();
-  return photoCount;
+export function countEvidence(database, criteria) {
+  return countRows(database.selectFrom('evidence').where((builder) => builder.and(criteria)));
 }

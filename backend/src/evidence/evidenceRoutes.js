@@ -22,6 +22,8 @@ const uploadSchema = z.object({
 
 const photoQuerySchema = z.object({ size: z.enum(PhotoSize).default(PhotoSize.FULL) });
 
+const PHOTO_RESPONSE = { content: { 'image/jpeg': { schema: z.string().meta({ format: 'binary' }) } } };
+
 async function readMultipartBody(request) {
   const entries = [];
   try {
@@ -55,7 +57,7 @@ export async function registerEvidenceRoutes(app, context) {
   });
 
   app.get('/evidence/:id/photo', {
-    schema: { produces: ['image/jpeg'], params: idParamsSchema, querystring: photoQuerySchema },
+    schema: { params: idParamsSchema, querystring: photoQuerySchema, response: { 200: PHOTO_RESPONSE } },
     handler: async ({ user, params, query }, reply) => {
       const bytes = await downloadPhoto(context, user, params.id, query.size);
       return reply.type('image/jpeg').send(bytes);

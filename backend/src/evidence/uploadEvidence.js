@@ -3,7 +3,6 @@ import { MAX_PHOTOS_PER_ASSIGNMENT } from '@kerbline/domain';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError, IdConflictError } from '../http/errors.js';
 import { acceptsLateRecords, assertDriverMayReport, getJobAccess, getJobAccessForUpdate } from '../jobs/jobAccess.js';
-import { findJob } from '../jobs/jobRepository.js';
 import { publishDriverActivity } from '../jobs/publishJobChange.js';
 import { countEvidence, findEvidence, insertEvidence } from './evidenceRepository.js';
 import { removePhoto, writePhoto } from './photoFiles.js';
@@ -66,7 +65,7 @@ export async function uploadEvidence(context, user, jobId, { photo, ...fields })
     const storageKey = `${assignmentId}/${randomUUID()}`;
     const evidence = { ...upload, assignmentId, storageKey, uploadState: 'uploaded' };
     isCreated = await storeEvidence(context, user, evidence, photo);
-    await publishDriverActivity(context, await findJob(context.database, jobId), user.id);
+    await publishDriverActivity(context, jobId, user.id);
   }
   return { evidence: await findEvidence(context.database, fields.id), isCreated };
 }

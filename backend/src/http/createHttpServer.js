@@ -52,7 +52,8 @@ export async function createHttpServer({ config, clock }) {
   });
   acceptEmptyJsonBodies(app);
   await app.register(formbody);
-  await app.register(helmet);
+  // That directive would break the password reset form on a plain HTTP development server. HSTS covers production.
+  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   // Its hook must run before authentication, or the socket of a rejected upgrade would stay open.
   await app.register(websocket, { options: WEBSOCKET_OPTIONS, errorHandler: (error, socket) => socket.terminate() });
 

@@ -1,7 +1,8 @@
 import { runTransaction } from '../database/transaction.js';
-import { getJobAccessForUpdate } from './jobAccess.js';
+import { assertRelation, getJobAccessForUpdate } from './jobAccess.js';
 import { sendJobAlerts } from './jobNotifications.js';
 import { saveJobVersion } from './transitionJob.js';
+import { Relation } from './visibility.js';
 
 /** Moves the locked, offered `job` to every driver's pool. */
 export async function moveOfferToPool(transaction, job) {
@@ -12,9 +13,10 @@ export async function moveOfferToPool(transaction, job) {
 /** Only the poster and the offered driver see an offered job. Without an offer nothing changes, so a retry succeeds. */
 export function endOffer(context, user, jobId) {
   return runTransaction(context, async (transaction) => {
-    const { job } = await getJobAccessForUpdate(transaction, user, jobId);
-    if (job.offeredDriverId) {
-      await moveOfferToPool(transaction, job);
+    const access = await getJobAccessForUpdate(transaction, user, jobId);
+    assertRelation(access, Relation.POSTER, Relation.POOL_DRIVER);
+    if (access.job.offeredDriverId) {
+      await moveOfferToPool(transaction, access.job);
     }
   });
 }

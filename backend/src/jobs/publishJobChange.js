@@ -1,6 +1,7 @@
 import { isInPool } from '@kerbline/domain';
 import { findUser } from '../accounts/userRepository.js';
 import { BusTopic } from '../realtime/eventBus.js';
+import { findJob } from './jobRepository.js';
 import { toPoolView } from './visibility.js';
 
 function publishEvent(eventBus, job, fields, recipients) {
@@ -33,8 +34,9 @@ export async function publishJobChange({ database, now, afterCommit }, job, prev
   });
 }
 
-/** Tells the poster and the driver `driverId` of a stored location or photo, which leaves the version unchanged. */
-export async function publishDriverActivity({ database, clock, eventBus }, job, driverId) {
+/** Tells the poster and the driver `driverId` of a location, photo or late stage, which leaves the version unchanged. */
+export async function publishDriverActivity({ database, clock, eventBus }, jobId, driverId) {
+  const job = await findJob(database, jobId);
   const poolView = await findPoolView(database, job, clock.now());
   publishEvent(eventBus, job, { job: poolView, isParticipant: true }, { userIds: [job.posterId, driverId] });
 }

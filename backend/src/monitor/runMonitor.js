@@ -1,3 +1,6 @@
+import { deleteExpiredPasswordResets } from '../accounts/passwordReset/passwordResets.js';
+import { deleteExpiredSessions } from '../accounts/sessions.js';
+import { scheduleAnonymization } from '../deletion/anonymizeUsers.js';
 import {
   expireOffers,
   releaseUnconfirmedJobs,
@@ -15,6 +18,9 @@ const STEPS = [
   sendAtRiskAlerts,
   sendStillOpenAlerts,
   expireOffers,
+  deleteExpiredSessions,
+  deleteExpiredPasswordResets,
+  scheduleAnonymization,
   scheduleSettlement,
   scheduleDelivery,
 ];

@@ -31,7 +31,7 @@ async function attemptDelivery(context, notification) {
     return true;
   } catch (error) {
     context.logger.warn({ err: error, notificationId: id, channel, attemptCount }, 'Notification delivery failed');
-    return error.isPermanent === true || attemptCount >= MAX_ATTEMPT_COUNT;
+    return attemptCount >= MAX_ATTEMPT_COUNT;
   }
 }
 

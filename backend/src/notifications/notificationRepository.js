@@ -1,5 +1,6 @@
 import { instantSchema, NotificationChannel } from '@kerbline/domain';
 import { z } from 'zod';
+import { countRows } from '../database/countRows.js';
 import { createSortKey, fetchPage } from '../database/pagination.js';
 
 const INBOX_SORT_KEYS = [
@@ -26,9 +27,9 @@ export async function insertNotifications(database, notifications) {
 
 export async function fetchInboxPage(database, userId, page) {
   const inboxQuery = filterInbox(database.selectFrom('notifications'), userId);
-  const [{ items, nextCursor }, { unreadCount }] = await Promise.all([
+  const [{ items, nextCursor }, unreadCount] = await Promise.all([
     fetchPage(inboxQuery.selectAll(), INBOX_SORT_KEYS, { ...page, order: 'desc' }),
-    inboxQuery.select(database.fn.countAll().as('unreadCount')).where('readAt', 'is', null).executeTakeFirst(),
+    countRows(inboxQuery.where('readAt', 'is', null)),
   ]);
   return { items: items.map(parseNotificationRow), nextCursor, unreadCount };
 }

@@ -38,3 +38,11 @@ export function registerAgency(context, overrides = {}) {
     ...overrides,
   });
 }
+
+export function signIn(context, email, password = PASSWORD, requestOptions = {}) {
+  return context.sendRequest('POST', '/auth/login', { body: { email, password }, ...requestOptions });
+}
+
+export function updateProfile(context, user, changes) {
+  return context.sendRequest('PATCH', '/me', { user, body: changes });
+}

@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTES_PER_DAY } from '@kerbline/domain';
-import { PASSWORD, registerDriver } from '../../__tests__/support/accountBuilders.js';
+import { PASSWORD, registerDriver, signIn } from '../../__tests__/support/accountBuilders.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();
-
-function postLogin(email, password) {
-  return context.sendRequest('POST', '/auth/login', { body: { email, password } });
-}
 
 async function getProfileStatus(user) {
   return (await context.sendRequest('GET', '/me', { user })).status;
@@ -17,7 +13,7 @@ async function getProfileStatus(user) {
 test('signs in with the email in any letter case', async () => {
   const driver = await registerDriver(context, { email: 'luke@example.com' });
 
-  const response = await postLogin(' LUKE@example.com', PASSWORD);
+  const response = await signIn(context, ' LUKE@example.com', PASSWORD);
 
   assert.equal(response.body.user.id, driver.id);
 });
@@ -25,8 +21,8 @@ test('signs in with the email in any letter case', async () => {
 test('responds identically to a wrong password and an unknown email', async () => {
   const driver = await registerDriver(context);
 
-  const wrongPasswordResponse = await postLogin(driver.email, 'wrong-password');
-  const unknownEmailResponse = await postLogin('unknown@example.com', PASSWORD);
+  const wrongPasswordResponse = await signIn(context, driver.email, 'wrong-password');
+  const unknownEmailResponse = await signIn(context, 'unknown@example.com', PASSWORD);
 
   assert.equal(wrongPasswordResponse.status, 401);
   assert.deepEqual(wrongPasswordResponse.body, unknownEmailResponse.body);

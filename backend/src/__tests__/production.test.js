@@ -1,0 +1,117 @@
+// Runs the production entry points as processes, with every gateway pointed at a loopback server.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMinutes, MINUTES_PER_DAY } from '@kerbline/domain';
+import { ACCEPTED_CARD_NUMBER } from '../../../dev/fakes/gateways/fakeFeeGateway.js';
+import { PASSWORD, registerDriver, signIn, updateProfile } from './support/accountBuilders.js';
+import {
+  confirmPayment,
+  createPayment,
+  createTransfer,
+  editJob,
+  getSuccessBody,
+  sendEvent,
+} from './support/jobBuilders.js';
+import { startHttpStub, startSmtpServer } from './support/loopbackServers.js';
+import { IBAN, savePayoutAccount } from './support/payoutBuilders.js';
+import { buildEnvironment, startProcess, startServerProcess } from './support/serverProcess.js';
+import { startStripeStub, STRIPE_KEYS } from './support/stripeStub.js';
+import { assertError, createTestContext } from './support/testContext.js';
+
+const MAIN_URL = new URL('../main.js', import.meta.url);
+const PAYOUTS_COMMAND_URL = new URL('../payoutsCommand.js', import.meta.url);
+
+const context = createTestContext();
+
+async function startProduction(t) {
+  const [stripe, smtp, whatsapp] = await Promise.all([
+    startStripeStub(t),
+    startSmtpServer(t),
+    startHttpStub(t, () => ({ body: { messages: [{ id: 'wamid.1' }] } })),
+  ]);
+  const environment = buildEnvironment({
+    DATABASE_URL: context.databaseUrl,
+    EVIDENCE_DIRECTORY: context.directory,
+    STRIPE_API_URL: stripe.url,
+    SMTP_URL: smtp.url,
+    WHATSAPP_API_URL: whatsapp.url,
+    WHATSAPP_ACCESS_TOKEN: 'whatsapp-secret',
+    WHATSAPP_PHONE_NUMBER_ID: '1001',
+  });
+  return { stripe, smtp, whatsapp, server: await startServerProcess(t, MAIN_URL, environment) };
+}
+
+test('exits with one message when the environment is incomplete', async () => {
+  const { exitCode, stderr } = await startProcess(MAIN_URL, {}).exit;
+
+  assert.equal(exitCode, 1);
+  assert.match(stderr, /^Kerbline cannot start\. Invalid environment.*:\n( {2}\w+ is missing: .*\n)+$/);
+});
+
+test('charges a fee, and has sent its WhatsApp message and refund when it exits on SIGTERM', async (t) => {
+  const { server, stripe, whatsapp } = await startProduction(t);
+  const pickupAt = addMinutes(new Date(), MINUTES_PER_DAY);
+  const { job, driver, poster } = await createTransfer(server, 'open', { pickupAt });
+  await updateProfile(server, driver, { whatsappOptIn: true });
+
+  const payment = getSuccessBody(await createPayment(server, driver, job));
+  stripe.submitCard(payment.providerIntentId, ACCEPTED_CARD_NUMBER);
+  const takenJob = getSuccessBody(await confirmPayment(server, driver, payment));
+  await editJob(server, poster, takenJob, { pickupAt: addMinutes(pickupAt, 30) });
+  await sendEvent(server, poster, job, { type: 'cancelled' });
+  const { exitCode } = await server.stop();
+
+  assert.partialDeepStrictEqual(
+    [...stripe.state.refunds.values()],
+    [{ payment_intent: payment.providerIntentId, amount: 1500 }],
+  );
+  assert.deepEqual([whatsapp.requests.length, exitCode], [1, 0]);
+});
+
+test('resets a password by mail, and logs JSON without any secret', async (t) => {
+  const { server, smtp } = await startProduction(t);
+  const driver = await registerDriver(server);
+  await savePayoutAccount(server, driver);
+
+  await server.sendRequest('POST', '/auth/forgot', { body: { email: driver.email } });
+  const [, path, token] = /https:\/\/api\.example\.com(\/reset-password\?token=(\S+))/.exec(
+    (await smtp.firstMail).text,
+  );
+  await server.sendRequest('GET', path);
+  await server.sendRequest('POST', '/auth/reset', { body: { token, password: 'a new password' } });
+  const { status } = await signIn(server, driver.email, 'a new password');
+  const { stdout } = await server.stop();
+
+  assert.equal(status, 200);
+  assert.partialDeepStrictEqual(
+    stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+    [{ req: { path: '/reset-password' } }],
+  );
+  assert.deepEqual(
+    [token, driver.token, PASSWORD, IBAN, STRIPE_KEYS.secretKey].filter((secret) => stdout.includes(secret)),
+    [],
+  );
+});
+
+test('has no /dev routes', async (t) => {
+  const { server } = await startProduction(t);
+
+  assertError(await server.sendRequest('GET', '/dev/gateway-log'), 404, 'not_found');
+  assertError(await server.sendRequest('PUT', '/dev/clock', { body: { now: new Date() } }), 404, 'not_found');
+});
+
+test('runs the payouts command with the database URL and the key alone', async () => {
+  await createTransfer(context, 'completed');
+  const environment = {
+    DATABASE_URL: context.databaseUrl,
+    IBAN_ENCRYPTION_KEY: context.config.ibanEncryptionKey.toString('hex'),
+  };
+
+  const { exitCode, stdout } = await startProcess(PAYOUTS_COMMAND_URL, environment, ['list-due']).exit;
+
+  assert.equal(exitCode, 0);
+  assert.match(stdout, /,EUR,90\.00,/);
+});

@@ -1,0 +1,197 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMinutes } from '@kerbline/domain';
+import { registerDriver, updateProfile } from '../../__tests__/support/accountBuilders.js';
+import { createOffer } from '../../__tests__/support/fleetBuilders.js';
+import {
+  createTransfer,
+  editJob,
+  fetchNotifications,
+  fetchResource,
+  getTimeBeforePickup,
+  PICKUP_AT,
+  PORTOMASO,
+  reportStage,
+} from '../../__tests__/support/jobBuilders.js';
+import { createTestContext, rejectNextCall, START_TIME } from '../../__tests__/support/testContext.js';
+
+const context = createTestContext();
+
+function listWhatsappKinds() {
+  return context.gateways.message.sentMessages.map(({ kind }) => kind);
+}
+
+async function createOptedInTransfer(status, actor = 'driver') {
+  const transfer = await createTransfer(context, status);
+  await updateProfile(context, transfer[actor], { whatsappOptIn: true });
+  return transfer;
+}
+
+/** The default pickup is 8.1 km from the centre of the area. */
+async function registerAlertedDriver({ radiusKm = 9, ...overrides } = {}) {
+  const driver = await registerDriver(context, overrides);
+  await updateProfile(context, driver, { alertArea: { ...PORTOMASO, radiusKm } });
+  return driver;
+}
+
+async function createDriverWithTwoNotifications() {
+  const { driver } = await createOptedInTransfer('taken');
+  await context.runMonitorAt(getTimeBeforePickup(90));
+  return driver;
+}
+
+test('pages through the push notifications, newest first', async () => {
+  const driver = await createDriverWithTwoNotifications();
+
+  const firstPage = await fetchResource(context, driver, '/notifications', { limit: 1 });
+  const secondPage = await fetchResource(context, driver, '/notifications', { cursor: firstPage.nextCursor });
+
+  assert.deepEqual(
+    [...firstPage.items, ...secondPage.items].map(({ kind }) => kind),
+    ['confirm_reminder', 'assigned'],
+  );
+});
+
+const READ_REQUEST_CASES = {
+  'all notifications without ids': { getIds: () => undefined, expectedUnreadCount: 0 },
+  'the notifications in ids': { getIds: ([{ id }]) => [id], expectedUnreadCount: 1 },
+  'nothing for empty ids': { getIds: () => [], expectedUnreadCount: 2 },
+};
+
+for (const [description, { getIds, expectedUnreadCount }] of Object.entries(READ_REQUEST_CASES)) {
+  test(`marks ${description}`, async () => {
+    const driver = await createDriverWithTwoNotifications();
+    const { items } = await fetchResource(context, driver, '/notifications');
+
+    await context.sendRequest('POST', '/notifications/read', { user: driver, body: { ids: getIds(items) } });
+
+    assert.equal((await fetchResource(context, driver, '/notifications')).unreadCount, expectedUnreadCount);
+  });
+}
+
+test("does not mark another user's notification", async () => {
+  const { driver, poster } = await createTransfer(context, 'taken');
+  const [{ id }] = await fetchNotifications(context, driver, 'assigned');
+
+  await context.sendRequest('POST', '/notifications/read', { user: poster, body: { ids: [id] } });
+
+  assert.equal((await fetchResource(context, driver, '/notifications')).unreadCount, 1);
+});
+
+test('retries a failed delivery at the next monitor run', async (t) => {
+  rejectNextCall(t, context.gateways.push, 'send');
+  const { driver, poster } = await createTransfer(context, 'taken');
+
+  await context.runMonitorAt(addMinutes(START_TIME, 1));
+
+  assert.deepEqual(
+    context.gateways.push.sentMessages.map(({ userId }) => userId),
+    [poster.id, driver.id],
+  );
+});
+
+test('stops after 5 failed delivery attempts', async (t) => {
+  const send = t.mock.method(context.gateways.push, 'send', () => Promise.reject(new Error('Unreachable')));
+  await createOffer(context);
+
+  for (const minutes of [10, 20, 30, 40, 60, 80]) {
+    await context.runMonitorAt(addMinutes(START_TIME, minutes));
+  }
+
+  assert.equal(send.mock.callCount(), 5);
+});
+
+test('sends both reminders and the release by WhatsApp to an opted-in driver', async () => {
+  await createOptedInTransfer('taken');
+
+  for (const minutes of [90, 70, 60]) {
+    await context.runMonitorAt(getTimeBeforePickup(minutes));
+  }
+
+  assert.deepEqual(listWhatsappKinds(), ['confirm_reminder', 'confirm_reminder', 'released']);
+});
+
+test("sends a WhatsApp message to the user's phone in the user's language", async () => {
+  const { driver } = await createOptedInTransfer('taken');
+  await updateProfile(context, driver, { language: 'tr' });
+
+  await context.runMonitorAt(getTimeBeforePickup(90));
+
+  assert.partialDeepStrictEqual(context.gateways.message.sentMessages, [{ phone: driver.phone, language: 'tr' }]);
+});
+
+test('does not retry a WhatsApp message after the user has opted out', async (t) => {
+  rejectNextCall(t, context.gateways.message, 'send');
+  const driver = await createDriverWithTwoNotifications();
+  await updateProfile(context, driver, { whatsappOptIn: false });
+
+  await context.runMonitorAt(getTimeBeforePickup(70));
+
+  assert.deepEqual(listWhatsappKinds(), []);
+});
+
+test('sends a changed pickup time by WhatsApp, and no other change', async () => {
+  const { job, poster } = await createOptedInTransfer('taken');
+
+  const { body: editedJob } = await editJob(context, poster, job, { luggage: 5 });
+  await editJob(context, poster, editedJob, { pickupAt: addMinutes(PICKUP_AT, 30) });
+
+  assert.deepEqual(listWhatsappKinds(), ['changed']);
+});
+
+const LAST_HOUR_CASES = [
+  { type: 'cancelled', actor: 'poster', recipient: 'driver', minutes: 60, expectedKinds: ['cancelled'] },
+  { type: 'cancelled', actor: 'poster', recipient: 'driver', minutes: 61, expectedKinds: [] },
+  { type: 'problem', actor: 'driver', recipient: 'poster', minutes: 60, expectedKinds: ['problem'] },
+];
+
+for (const { type, actor, recipient, minutes, expectedKinds } of LAST_HOUR_CASES) {
+  test(`sends ${expectedKinds.length} WhatsApp messages for event ${type} ${minutes} minutes ahead`, async () => {
+    const transfer = await createOptedInTransfer('arriving', recipient);
+    context.clock.setTime(getTimeBeforePickup(minutes));
+
+    await reportStage(context, transfer[actor], transfer.job, { type });
+
+    assert.deepEqual(listWhatsappKinds(), expectedKinds);
+  });
+}
+
+test('alerts a driver to a posted and to a released job in the alert area', async () => {
+  const driver = await registerAlertedDriver();
+  await createTransfer(context, 'taken');
+
+  await context.runMonitorAt(getTimeBeforePickup(60));
+
+  const alerts = await fetchNotifications(context, driver, 'new_job');
+  assert.deepEqual(
+    alerts.map(({ details }) => [details.cause, details.isUrgent]),
+    [
+      ['released', true],
+      ['posted', false],
+    ],
+  );
+});
+
+const UNMATCHED_ALERT_CASES = {
+  'outside the alert area': { radiusKm: 8 },
+  'for another vehicle class': { vehicle: { vehicleClass: 'sedan' } },
+};
+
+for (const [description, overrides] of Object.entries(UNMATCHED_ALERT_CASES)) {
+  test(`does not alert a driver to a job ${description}`, async () => {
+    const driver = await registerAlertedDriver(overrides);
+
+    await createTransfer(context, 'open', { driver });
+
+    assert.deepEqual(await fetchNotifications(context, driver, 'new_job'), []);
+  });
+}
+
+test('does not alert drivers to their own postings or to offers for others', async () => {
+  const driver = await registerAlertedDriver();
+
+  await createTransfer(context, 'open', { poster: driver });
+  await createOffer(context);
+
+  assert.deepEqual(await fetchNotifications(context, driver, 'new_job'), []);
+});

@@ -1,0 +1,177 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { test } from 'node:test';
+import { registerDriver } from '../../__tests__/support/accountBuilders.js';
+import { createTransfer, fetchResource } from '../../__tests__/support/jobBuilders.js';
+import {
+  buildReceiptArguments,
+  exportBatch,
+  IBAN,
+  markFirstRowReceived,
+  savePayoutAccount,
+  settleAllPayouts,
+} from '../../__tests__/support/payoutBuilders.js';
+import { createTestContext, listRows, START_TIME } from '../../__tests__/support/testContext.js';
+import { decryptIban, encryptIban } from '../ibanEncryption.js';
+import { runPayoutsCommand } from '../runPayoutsCommand.js';
+
+const OTHER_IBAN = 'DE89370400440532013000';
+const NOTHING_TO_PAY = 'There is nothing to pay.';
+
+const context = createTestContext();
+
+async function createPayableTransfer(accountOverrides) {
+  const transfer = await createTransfer(context, 'completed');
+  await savePayoutAccount(context, transfer.driver, accountOverrides);
+  return transfer;
+}
+
+async function createFundedTransfer(accountOverrides) {
+  const transfer = await createPayableTransfer(accountOverrides);
+  await markFirstRowReceived(context);
+  return transfer;
+}
+
+test('accepts a pasted IBAN and returns only its mask', async () => {
+  const { body } = await savePayoutAccount(context, await registerDriver(context), {
+    iban: ' de89 3704 0044 0532 0130 00',
+  });
+
+  assert.equal(body.iban, '******************3000');
+});
+
+test('does not store the IBAN in plain text', async () => {
+  await savePayoutAccount(context, await registerDriver(context));
+
+  const [account] = await listRows(context, 'payoutAccounts');
+
+  assert.doesNotMatch(JSON.stringify(account), /MALT0110/);
+});
+
+test('rejects an IBAN that fails the checksum and stores nothing', async () => {
+  const { body } = await savePayoutAccount(context, await registerDriver(context), { iban: 'DE88370400440532013000' });
+
+  assert.deepEqual([body.fieldErrors, await listRows(context, 'payoutAccounts')], [{ iban: 'invalid_iban' }, []]);
+});
+
+test("does not decrypt one user's ciphertext for another user", () => {
+  const key = randomBytes(32);
+
+  assert.throws(() => decryptIban(key, 'user-2', encryptIban(key, 'user-1', IBAN)), /does not decrypt/);
+});
+
+test('lists the gross earnings of card jobs as due, and no cash job', async () => {
+  const { poster } = await createTransfer(context, 'completed', { earnings: 9000 });
+  await createTransfer(context, 'completed', { poster, earnings: 4050 });
+  await createTransfer(context, 'completed', { poster, paymentMethod: 'cash' });
+
+  const [, ...rows] = (await runPayoutsCommand(context, ['list-due'])).trim().split('\n');
+
+  assert.deepEqual(rows, [`${poster.id},EUR,130.50,${START_TIME},2,Lantern Bay Transfers,${poster.email}`]);
+});
+
+test('does not mark a job as received that was completed after the listing', async () => {
+  const { poster } = await createTransfer(context, 'completed');
+  const receiptArguments = await buildReceiptArguments(context);
+  context.clock.advanceMinutes(1);
+  await createTransfer(context, 'completed', { poster, earnings: 4000 });
+
+  await runPayoutsCommand(context, receiptArguments);
+
+  assert.match(await runPayoutsCommand(context, ['list-due']), /,EUR,40\.00,/);
+});
+
+test('refuses a received amount that differs from the amount due', async () => {
+  await createTransfer(context, 'completed');
+  const receiptArguments = await buildReceiptArguments(context);
+
+  await assert.rejects(
+    runPayoutsCommand(context, [...receiptArguments, '--amount', '89,50']),
+    /owes 90.00 EUR .* not 89.50/,
+  );
+});
+
+test('exports nothing before the poster has paid', async () => {
+  await createPayableTransfer();
+
+  assert.equal((await exportBatch(context)).output, NOTHING_TO_PAY);
+});
+
+test("exports one transfer for a driver's funded jobs", async () => {
+  const { driver } = await createFundedTransfer();
+  await createTransfer(context, 'completed', { driver, earnings: 4050 });
+  await markFirstRowReceived(context);
+
+  const { lines } = await exportBatch(context);
+
+  assert.deepEqual(lines, ['holder,iban,currency,amount', `Luke Borg,${IBAN},EUR,130.50`]);
+});
+
+test('keeps a holder name that looks like a formula as text', async () => {
+  await createFundedTransfer({ holderName: '=SUM(1,2)' });
+
+  const { lines } = await exportBatch(context);
+
+  assert.equal(lines[1], `"'=SUM(1,2)",${IBAN},EUR,90.00`);
+});
+
+test('puts a job in one batch when two exports run at once', async () => {
+  await createFundedTransfer();
+
+  const results = await Promise.all([exportBatch(context), exportBatch(context)]);
+
+  assert.equal(results.filter(({ output }) => output === NOTHING_TO_PAY).length, 1);
+});
+
+test('reports a funded job whose driver has no bank account', async () => {
+  await createTransfer(context, 'completed');
+  await markFirstRowReceived(context);
+
+  assert.match((await exportBatch(context)).output, /no bank account: 1\./);
+});
+
+test('writes a batch again with the IBAN of its first export', async () => {
+  const { driver } = await createFundedTransfer();
+  const { batchId, lines } = await exportBatch(context);
+  await savePayoutAccount(context, driver, { iban: OTHER_IBAN });
+
+  assert.deepEqual((await exportBatch(context, '--batch', batchId)).lines, lines);
+});
+
+test("splits the driver's payouts into awaiting and paid", async () => {
+  const { driver } = await createPayableTransfer();
+  await settleAllPayouts(context);
+  await createTransfer(context, 'completed', { driver, earnings: 4000 });
+
+  const { payouts } = await fetchResource(context, driver, '/me/earnings');
+
+  assert.deepEqual(payouts, [{ currency: 'EUR', awaitingAmount: 4000, paidAmount: 9000 }]);
+});
+
+for (const [iban, isVerified] of [
+  [IBAN, true],
+  [OTHER_IBAN, false],
+]) {
+  test(`a paid account has verified ${isVerified} after ${iban} is saved`, async () => {
+    const { driver } = await createPayableTransfer({ iban: IBAN });
+    await settleAllPayouts(context);
+
+    const { body } = await savePayoutAccount(context, driver, { iban });
+
+    assert.equal(body.verified, isVerified);
+  });
+}
+
+test('does not verify an IBAN that was saved after the export', async () => {
+  const { driver } = await createFundedTransfer();
+  const { batchId } = await exportBatch(context);
+  await savePayoutAccount(context, driver, { iban: OTHER_IBAN });
+
+  await runPayoutsCommand(context, ['mark-paid', '--batch', batchId]);
+
+  assert.equal((await fetchResource(context, driver, '/me/payout-account')).verified, false);
+});
+
+test('names a missing option and prints the usage', async () => {
+  await assert.rejects(runPayoutsCommand(context, ['mark-paid']), /batch: required.*\nUsage/);
+});
