@@ -50,6 +50,7 @@ function printDemoLogins() {
 function startExpo([{ port: apiPort }]) {
   console.log(target.description);
   printDemoLogins();
+  process.send?.({ port: apiPort });
   startChildProcess(EXPO_CLI_PATH, ['start', ...target.expoArguments, '--port', expoPort], {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',

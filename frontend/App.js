@@ -1,12 +1,13 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/ui';
 import { AdaptersContext } from './src/context/AdaptersContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { useLanguageRestoration } from './src/hooks/useLanguage';
+import { createLinkingOptions } from './src/navigation/linking';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashBoundary } from './src/screens/app/CrashBoundary';
 import { LaunchScreen } from './src/screens/app/LaunchScreen';
@@ -17,6 +18,7 @@ import { FONT_ASSETS } from './src/theme';
 /** The whole app. An entry point supplies the backend's `apiUrl` and the `adapters` for native modules. */
 export function App({ adapters, apiUrl }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [linkingOptions] = useState(createLinkingOptions);
   const isLanguageRestored = useLanguageRestoration();
   const isReady = (areFontsLoaded || Boolean(fontError)) && isLanguageRestored;
 
@@ -31,7 +33,7 @@ export function App({ adapters, apiUrl }) {
           <CrashBoundary onError={adapters.crashReporter.recordError}>
             {isReady ? (
               <SessionProvider fallback={<LaunchScreen />}>
-                <RootNavigator />
+                <RootNavigator linkingOptions={linkingOptions} />
               </SessionProvider>
             ) : (
               <LaunchScreen />

@@ -32,11 +32,9 @@ export function TabNavigator() {
   const { role } = useCurrentUser();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
-      {TAB_NAMES_BY_ROLE[role]
-        .filter((name) => TAB_SCREENS[name])
-        .map((name) => (
-          <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} options={TAB_OPTIONS[name]} />
-        ))}
+      {TAB_NAMES_BY_ROLE[role].map((name) => (
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} options={TAB_OPTIONS[name]} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -18,3 +18,8 @@ jest.mock('expo-localization', () => ({
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// The tests run the whole App, whose timers, requests and sockets update it outside act(). They wait with findBy.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

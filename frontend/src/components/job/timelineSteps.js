@@ -76,7 +76,9 @@ function listRemainingStageTypes(job) {
   if (!isActive(job) || job.assignment?.endedAt) {
     return [];
   }
-  return STAGE_EVENT_TYPES.slice(STAGE_EVENT_TYPES.indexOf(getNextStageType({ status: getStageStatus(job) })));
+  const nextStageIndex = STAGE_EVENT_TYPES.indexOf(getNextStageType({ status: getStageStatus(job) }));
+  // A queued confirmation has its own step, although it has not advanced the status.
+  return STAGE_EVENT_TYPES.slice(job.isConfirmationQueued ? nextStageIndex + 1 : nextStageIndex);
 }
 
 /** Returns a step for each event of `job`, then one without a `marker` for each stage that is still to come. */

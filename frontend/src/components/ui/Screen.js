@@ -1,9 +1,20 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { createThemedStyles, SPACING } from '../../theme';
+import { createThemedStyles, SPACING, useTheme } from '../../theme';
 import { useScreenInsets } from './useScreenInsets';
 
-/** A screen's frame: safe areas, keyboard avoidance, a fixed `header` and a fixed `footer` for the main action. */
-export function Screen({ header, footer, children }) {
+/** Fades out the content that scrolls behind the floating tab bar. */
+function TabBarFade({ height }) {
+  const styles = useStyles();
+  const { background } = useTheme().colors;
+  return <LinearGradient colors={[`${background}00`, background, background]} style={[styles.fade, { height }]} />;
+}
+
+/**
+ * A screen's frame: safe areas, keyboard avoidance, a fixed `header` and a fixed `footer` for the main action.
+ * With `isFullBleed`, content such as a map stays visible behind the tab bar.
+ */
+export function Screen({ header, footer, isFullBleed, children }) {
   const styles = useStyles();
   const insets = useScreenInsets();
   return (
@@ -11,6 +22,7 @@ export function Screen({ header, footer, children }) {
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       <View style={styles.body}>{children}</View>
+      {insets.isInTabs && !footer && !isFullBleed && <TabBarFade height={insets.contentBottom} />}
       {footer && <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
@@ -19,6 +31,7 @@ export function Screen({ header, footer, children }) {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   footer: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,

@@ -11,6 +11,7 @@ export function useScreenInsets() {
   return {
     top: Math.max(insets.top, SPACING.sm),
     bottom,
+    isInTabs,
     contentBottom: bottom + SPACING.md + (isInTabs ? TAB_BAR_HEIGHT : 0),
   };
 }

@@ -68,6 +68,7 @@ export const form = {
   countrySearch: 'Country or code',
   noCountryTitle: 'No country found',
   noCountryMessage: 'Check the spelling, or type the dialling code.',
+  needsConnection: "You're offline. This needs a connection.",
   discardTitle: 'Discard your changes?',
   discardMessage: "What you entered hasn't been saved.",
   discard: 'Discard changes',

@@ -68,6 +68,7 @@ export const form = {
   countrySearch: 'Ülke veya kod',
   noCountryTitle: 'Ülke bulunamadı',
   noCountryMessage: 'Yazımı kontrol edin veya ülke kodunu yazın.',
+  needsConnection: 'Çevrimdışısınız. Bunun için bağlantı gerekir.',
   discardTitle: 'Değişiklikler silinsin mi?',
   discardMessage: 'Girdiğiniz bilgiler kaydedilmedi.',
   discard: 'Değişiklikleri sil',

@@ -29,6 +29,8 @@ import { EarningsBreakdown } from './EarningsBreakdown';
 import { TakeJobFooter } from './TakeJobFooter';
 
 const MAP_HEIGHT_RATIO = 0.4;
+const LABEL_HEIGHT = 56;
+const BACK_BUTTON_CLEARANCE = 128;
 
 /** An open job that a driver can take, or a finished one, read-only. `notice` is shown above its details. */
 export function JobDetailScreen({ job, query, notice }) {
@@ -46,7 +48,7 @@ export function JobDetailScreen({ job, query, notice }) {
       <ScrollView refreshControl={refreshControl}>
         <RouteMap
           job={job}
-          padding={{ top: insets.top + 56, bottom: RADIUS.sheet + 56 }}
+          padding={{ top: insets.top + LABEL_HEIGHT, bottom: RADIUS.sheet + LABEL_HEIGHT, left: BACK_BUTTON_CLEARANCE }}
           attributionInset={RADIUS.sheet}
           style={{ height: height * MAP_HEIGHT_RATIO }}
         />

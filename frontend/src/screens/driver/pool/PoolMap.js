@@ -83,7 +83,7 @@ export function PoolMap({ jobs, query, poolFilters, now, toolbar }) {
           top: PIN_PADDING,
           left: PIN_PADDING,
           right: PIN_PADDING,
-          bottom: contentBottom + SELECTED_CARD_HEIGHT,
+          bottom: contentBottom + SELECTED_CARD_HEIGHT + PIN_PADDING,
         }}
         attributionInset={contentBottom + (selectedJob ? SELECTED_CARD_HEIGHT : 0)}
         markers={buildPoolMarkers({ pins, selectedJob, position, onPinPress: handlePinPress })}

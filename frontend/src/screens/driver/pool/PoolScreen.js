@@ -22,6 +22,7 @@ export function PoolScreen() {
   );
   return (
     <Screen
+      isFullBleed={PoolView === PoolMap}
       header={
         <NavigationHeader variant="tab" title={t('pool.title')}>
           <NotificationBell />

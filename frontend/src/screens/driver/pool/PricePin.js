@@ -9,7 +9,7 @@ const VARIANTS = {
 };
 
 /** A map pin whose tip is at the bottom centre. `variant` is "default", "urgent" or "selected". */
-export function PricePin({ label, variant }) {
+export function PricePin({ price, otherJobCount, variant }) {
   const { colors } = useTheme();
   const { fill, content, icon } = VARIANTS[variant];
   return (
@@ -17,8 +17,11 @@ export function PricePin({ label, variant }) {
       <Row gap="xs" style={[styles.bubble, { backgroundColor: colors[fill] }]}>
         {icon && <Icon name={icon} size={14} color={content} />}
         <Typography variant="bodySemibold" color={content} allowFontScaling={false}>
-          {label}
+          {price}
         </Typography>
+        {otherJobCount > 0 && (
+          <Typography variant="caption" color={content} allowFontScaling={false}>{`+${otherJobCount}`}</Typography>
+        )}
       </Row>
       <View style={[styles.tip, { backgroundColor: colors[fill] }]} />
     </View>

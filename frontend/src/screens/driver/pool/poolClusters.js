@@ -4,7 +4,7 @@ import { getPointAtOffset } from '../../../components/map';
 
 // Above this zoom, jobs in one cluster share a pickup, such as an airport terminal, and zooming cannot separate them.
 const MAX_CLUSTER_ZOOM = 15;
-const CLUSTER_OPTIONS = { radius: 56, extent: 256, maxZoom: MAX_CLUSTER_ZOOM };
+const CLUSTER_OPTIONS = { radius: 44, extent: 256, maxZoom: MAX_CLUSTER_ZOOM };
 
 function toFeature(job, jobIndex) {
   const { lat, lng } = getPickupPoint(job);

@@ -8,26 +8,25 @@ import { PricePin } from './PricePin';
 const Z_INDEX_BY_VARIANT = { default: 3, urgent: 4, selected: 5 };
 
 function getPinVariant(jobs, selectedJob) {
-  if (jobs.some(({ id }) => id === selectedJob?.id)) {
+  if (jobs.includes(selectedJob)) {
     return 'selected';
   }
   return jobs.some(isUrgent) ? 'urgent' : 'default';
 }
 
 function buildPinMarker(pin, selectedJob, onPinPress) {
-  const [firstJob] = pin.jobs;
-  const isCluster = pin.jobs.length > 1;
-  const text = isCluster
-    ? i18n.t('job.jobCount', { count: pin.jobs.length })
-    : formatAmount(firstJob.earnings, firstJob.currency, { isCompact: true });
+  const job = pin.jobs.includes(selectedJob) ? selectedJob : pin.jobs[0];
+  const price = formatAmount(job.earnings, job.currency, { isCompact: true });
+  const count = pin.jobs.length;
   const variant = getPinVariant(pin.jobs, selectedJob);
   return {
-    id: `${firstJob.id}:${text}:${variant}`,
+    id: `${job.id}:${price}:${count}:${variant}`,
     point: pin.point,
     anchor: { x: 0.5, y: 1 },
     zIndex: Z_INDEX_BY_VARIANT[variant],
-    label: joinDetails(text, isCluster ? firstJob.pickupArea : formatRoute(firstJob)),
-    element: <PricePin label={text} variant={variant} />,
+    label:
+      count > 1 ? joinDetails(i18n.t('job.jobCount', { count }), job.pickupArea) : joinDetails(price, formatRoute(job)),
+    element: <PricePin price={price} otherJobCount={count - 1} variant={variant} />,
     onPress: () => onPinPress(pin),
   };
 }
