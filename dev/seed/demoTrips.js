@@ -6,17 +6,17 @@ function createStop(address, lat, lng, area = address.split(', ').at(-1)) {
 
 const AIRPORT = createStop('Malta International Airport, Arrivals, Luqa', 35.8494, 14.4957, 'Malta Airport');
 const HILTON = createStop("Hilton Malta, Vjal Portomaso, St Julian's", 35.922085, 14.493313);
-const WESTIN = createStop("The Westin Dragonara, Triq id-Dragunara, St Julian's", 35.9257, 14.4932);
-const PHOENICIA = createStop('The Phoenicia, The Mall, Floriana', 35.8962, 14.507);
-const CRUISE_PORT = createStop('Valletta Cruise Port, Pinto Wharf, Floriana', 35.8899, 14.5078, 'Valletta');
+const WESTIN = createStop("The Westin Dragonara, Triq id-Dragunara, St Julian's", 35.9255, 14.4917);
+const PHOENICIA = createStop('The Phoenicia, The Mall, Floriana', 35.8958, 14.507);
+const CRUISE_PORT = createStop('Valletta Cruise Port, Pinto Wharf, Floriana', 35.8905, 14.5085, 'Valletta');
 const XARA_PALACE = createStop('The Xara Palace, Misraħ il-Kunsill, Mdina', 35.8853, 14.4042);
-const GOZO_FERRY = createStop('Gozo Ferry Terminal, Triq il-Marfa, Ċirkewwa', 35.9877, 14.3293);
-const GOLDEN_SANDS = createStop('Radisson Blu Golden Sands, Golden Bay, Mellieħa', 35.9353, 14.3448);
-const SLIEMA_PALACE = createStop('AX The Palace, Triq il-Kbira, Sliema', 35.9117, 14.5037);
-const DOUBLETREE = createStop('DoubleTree by Hilton, Triq id-Dolmen, Qawra', 35.9547, 14.4182);
+const GOZO_FERRY = createStop('Gozo Ferry Terminal, Triq il-Marfa, Ċirkewwa', 35.9877, 14.3285);
+const GOLDEN_SANDS = createStop('Radisson Blu Golden Sands, Golden Bay, Mellieħa', 35.9355, 14.3424);
+const SLIEMA_PALACE = createStop('AX The Palace, Triq il-Kbira, Sliema', 35.9124, 14.5033);
+const DOUBLETREE = createStop('DoubleTree by Hilton, Triq id-Dolmen, Qawra', 35.9539, 14.4178);
 const FISHING_HARBOUR = createStop('Marsaxlokk Harbour, Xatt is-Sajjieda, Marsaxlokk', 35.8416, 14.5447);
 const MARINA = createStop('Grand Harbour Marina, Xatt il-Forn, Birgu', 35.8884, 14.5204);
-const CORINTHIA = createStop('Corinthia Palace, Vjal De Paule, Attard', 35.8965, 14.4445);
+const CORINTHIA = createStop('Corinthia Palace, Vjal De Paule, Attard', 35.894, 14.4492);
 
 const TRIPS = [
   { pickup: AIRPORT, dropoff: HILTON, flightNumber: 'KM 101', notes: 'Meet in Arrivals with a name sign.' },

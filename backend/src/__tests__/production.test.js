@@ -23,7 +23,7 @@ const PAYOUTS_COMMAND_URL = new URL('../payoutsCommand.js', import.meta.url);
 
 const context = createTestContext();
 
-async function startProduction(t) {
+async function startProduction(t, extraVariables) {
   const [stripe, smtp, whatsapp] = await Promise.all([
     startStripeStub(t),
     startSmtpServer(t),
@@ -37,6 +37,7 @@ async function startProduction(t) {
     WHATSAPP_API_URL: whatsapp.url,
     WHATSAPP_ACCESS_TOKEN: 'whatsapp-secret',
     WHATSAPP_PHONE_NUMBER_ID: '1001',
+    ...extraVariables,
   });
   return { stripe, smtp, whatsapp, server: await startServerProcess(t, MAIN_URL, environment) };
 }
@@ -94,6 +95,19 @@ test('resets a password by mail, and logs JSON without any secret', async (t) =>
     [token, driver.token, PASSWORD, IBAN, STRIPE_KEYS.secretKey].filter((secret) => stdout.includes(secret)),
     [],
   );
+});
+
+test('finishes a request that is in progress at SIGTERM', async (t) => {
+  const valhalla = await startHttpStub(t, async () => {
+    server.stop();
+    await server.waitForOutput(/Stopping/);
+    return { status: 500 };
+  });
+  const { server } = await startProduction(t, { VALHALLA_URL: valhalla.url });
+
+  const { job } = await createTransfer(server, 'open', { pickupAt: addMinutes(new Date(), MINUTES_PER_DAY) });
+
+  assert.deepEqual([job.status, (await server.exit).exitCode], ['open', 0]);
 });
 
 test('has no /dev routes', async (t) => {
