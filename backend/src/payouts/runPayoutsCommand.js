@@ -38,29 +38,30 @@ async function formatAmountsDue({ database }) {
 }
 
 async function writeBatch(context, batchId, outputPath) {
+  const { transfers, paidAt } = await readBatch(context, batchId);
+  // Without a byte order mark, Excel misreads non-ASCII names.
+  const csv = formatCsv(transfers, ['holder', 'iban', 'currency', 'amount'], { bom: true });
+  await writeFile(outputPath, csv, { flag: 'wx', mode: 0o600 });
+  const warning = paidAt ? ` It was already paid at ${paidAt.toISOString()}.` : '';
+  return `Wrote batch ${batchId} to ${outputPath}. Transfers: ${transfers.length}.${warning}`;
+}
+
+async function exportNewBatch(context, outputPath) {
+  const { batchId, skippedJobCount } = await createBatch(context);
+  const warning = skippedJobCount > 0 ? `\nFunded jobs whose driver has no bank account: ${skippedJobCount}.` : '';
+  if (!batchId) {
+    return `There is nothing to pay.${warning}`;
+  }
   try {
-    const { transfers, paidAt } = await readBatch(context, batchId);
-    // Without a byte order mark, Excel misreads non-ASCII names.
-    const csv = formatCsv(transfers, ['holder', 'iban', 'currency', 'amount'], { bom: true });
-    await writeFile(outputPath, csv, { flag: 'wx', mode: 0o600 });
-    const warning = paidAt ? ` It was already paid at ${paidAt.toISOString()}.` : '';
-    return `Wrote batch ${batchId} to ${outputPath}. Transfers: ${transfers.length}.${warning}`;
+    return (await writeBatch(context, batchId, outputPath)) + warning;
   } catch (cause) {
-    throw new Error(`${cause.message}\nThe batch is stored. Write it with: export --batch ${batchId} --output FILE`, {
-      cause,
-    });
+    const advice = `The batch is stored. Write it with: export --batch ${batchId} --output FILE`;
+    throw new Error(`${cause.message}\n${advice}`, { cause });
   }
 }
 
-async function exportBatch(context, { batch, output }) {
-  if (batch) {
-    return writeBatch(context, batch, output);
-  }
-  const { batchId, skippedJobCount } = await createBatch(context);
-  const summary = batchId ? await writeBatch(context, batchId, output) : 'There is nothing to pay.';
-  return skippedJobCount > 0
-    ? `${summary}\nFunded jobs whose driver has no bank account: ${skippedJobCount}.`
-    : summary;
+function exportBatch(context, { batch, output }) {
+  return batch ? writeBatch(context, batch, output) : exportNewBatch(context, output);
 }
 
 const COMMANDS = [

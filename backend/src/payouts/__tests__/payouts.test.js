@@ -130,6 +130,14 @@ test('reports a funded job whose driver has no bank account', async () => {
   assert.match((await exportBatch(context)).output, /no bank account: 1\./);
 });
 
+test('names the stored batch when its file cannot be written', async () => {
+  await createFundedTransfer();
+
+  const result = runPayoutsCommand(context, ['export', '--output', context.directory]);
+
+  await assert.rejects(result, /Write it with: export --batch [\w-]{36}/);
+});
+
 test('writes a batch again with the IBAN of its first export', async () => {
   const { driver } = await createFundedTransfer();
   const { batchId, lines } = await exportBatch(context);
