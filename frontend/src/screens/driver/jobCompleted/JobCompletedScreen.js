@@ -70,6 +70,7 @@ export function JobCompletedScreen({ job }) {
       <ScrollView bounces={false}>
         <CompletionHero job={job} dropoffEvent={dropoffEvent} />
         <Column gap="md" style={styles.content}>
+          <QueueStatusBanner jobId={job.id} />
           <Card>
             <DescriptionList items={amounts.filter(Boolean)} />
             {dropoffEvent && !dropoffEvent.isQueued && (
@@ -79,7 +80,6 @@ export function JobCompletedScreen({ job }) {
               </>
             )}
           </Card>
-          <QueueStatusBanner jobId={job.id} />
           <ReturnJobList job={job} />
         </Column>
       </ScrollView>

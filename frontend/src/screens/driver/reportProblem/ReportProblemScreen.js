@@ -42,7 +42,7 @@ function ReportDetails({ job, choice, form }) {
     return (
       <>
         <ReleaseConsequence job={job} />
-        <FormTextField multiline form={form} name="reason" label={t('report.releaseReason')} />
+        <FormTextField form={form} name="reason" label={t('report.releaseReason')} />
       </>
     );
   }

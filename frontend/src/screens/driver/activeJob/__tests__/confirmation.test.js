@@ -53,7 +53,7 @@ test('never shows an offline confirmation as confirmed', async () => {
   await confirmOffline();
 
   expect(screen.getByText(/counts only if it reaches us by 13:30/)).toBeOnTheScreen();
-  expect(screen.queryByText('Confirmed')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/^(Confirmed|Arrival confirmed)$/)).not.toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'En route' })).not.toBeOnTheScreen();
 });
 
