@@ -20,7 +20,7 @@ const STREET_SIZE = 4;
 const MIN_SIZE = 3;
 
 // A match with a typo that scores this far below the best match is noise.
-const MAX_TYPO_SCORE_GAP = 8;
+const MAX_TYPO_SCORE_GAP = 6;
 
 const MAX_PROXIMITY_SCORE = 5;
 const FULL_PROXIMITY_KM = 10;

@@ -1,4 +1,5 @@
 import { PlaceKind } from '@kerbline/domain';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useRef, useState } from 'react';
 import { Modal } from 'react-native';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
@@ -44,21 +45,24 @@ export function PlacePicker({ title, subtitle, value, reference, isExactPointReq
       onShow={() => inputRef.current?.focus()}
       onRequestClose={draftPlace ? closePinEditor : onClose}
     >
-      {draftPlace ? (
-        <PinEditor title={title} place={draftPlace} origin={origin} onConfirm={onSelect} onBack={closePinEditor} />
-      ) : (
-        <PlaceSearch
-          header={<NavigationHeader title={title} subtitle={subtitle} onBack={onClose} />}
-          inputRef={inputRef}
-          text={text}
-          origin={origin}
-          reference={reference}
-          onChangeText={setText}
-          onSelect={selectPlace}
-        >
-          <PinShortcuts text={text.trim()} currentPlace={value} onEditPin={setDraftPlace} />
-        </PlaceSearch>
-      )}
+      {/* The Modal covers the tab bar, so its screens must not leave room for it. */}
+      <BottomTabBarHeightContext value={undefined}>
+        {draftPlace ? (
+          <PinEditor title={title} place={draftPlace} origin={origin} onConfirm={onSelect} onBack={closePinEditor} />
+        ) : (
+          <PlaceSearch
+            header={<NavigationHeader title={title} subtitle={subtitle} onBack={onClose} />}
+            inputRef={inputRef}
+            text={text}
+            origin={origin}
+            reference={reference}
+            onChangeText={setText}
+            onSelect={selectPlace}
+          >
+            <PinShortcuts text={text.trim()} currentPlace={value} onEditPin={setDraftPlace} />
+          </PlaceSearch>
+        )}
+      </BottomTabBarHeightContext>
     </Modal>
   );
 }

@@ -35,7 +35,7 @@ export const transfer = {
     cancel: 'Cancel job',
   },
   reason: 'Reason',
-  noFeePaid: 'No fee was paid, so there is nothing to refund',
+  noFeePaid: 'There is no fee to refund',
   feeRefunded: '{{name}} gets the {{fee}} fee back',
   feeForfeited: "{{name}} doesn't get the {{fee}} fee back",
   forfeitedForVehicle: "A fee isn't refunded after a vehicle problem.",

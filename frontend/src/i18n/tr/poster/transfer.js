@@ -35,7 +35,7 @@ export const transfer = {
     cancel: 'İşi iptal et',
   },
   reason: 'Neden',
-  noFeePaid: 'Komisyon ödenmediği için iade yok',
+  noFeePaid: 'İade edilecek komisyon yok',
   feeRefunded: '{{name}}, {{fee}} komisyonu geri alır',
   feeForfeited: '{{name}}, {{fee}} komisyonu geri alamaz',
   forfeitedForVehicle: 'Araç arızasında komisyon iade edilmez.',

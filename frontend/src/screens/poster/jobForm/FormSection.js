@@ -8,17 +8,24 @@ import { SPACING } from '../../../theme';
 
 const ScrollToSectionContext = createContext(null);
 
-/** A direct child of the ScrollView at `scrollRef`. It scrolls into view when a useSectionField in it is invalid. */
-export function FormSection({ scrollRef, children }) {
+/** Returns a ref with a view's vertical offset in its parent, and the `onLayout` handler that updates it. */
+function useLayoutOffset() {
   const offsetY = useRef(0);
 
   function storeOffset({ nativeEvent }) {
     offsetY.current = nativeEvent.layout.y;
   }
 
-  function scrollToSection() {
+  return [offsetY, storeOffset];
+}
+
+/** A direct child of the ScrollView at `scrollRef`. It scrolls into view when a useSectionField in it is invalid. */
+export function FormSection({ scrollRef, children }) {
+  const [offsetY, storeOffset] = useLayoutOffset();
+
+  function scrollToSection(fieldOffsetY) {
     Keyboard.dismiss();
-    scrollRef.current.scrollTo({ y: offsetY.current - SPACING.sm });
+    scrollRef.current.scrollTo({ y: offsetY.current + fieldOffsetY - SPACING.sm });
   }
 
   return (
@@ -29,8 +36,8 @@ export function FormSection({ scrollRef, children }) {
 }
 
 /**
- * Returns `{ value, onChange, error }` for a control that is not a text input.
- * react-hook-form focuses the first invalid field, which for such a control means scrolling to its section.
+ * Returns `{ value, error, onChange, onLayout }`. react-hook-form focuses the first invalid field, which for this one
+ * means scrolling to the top of its section, or to the view that has `onLayout`.
  */
 export function useSectionField(form, name) {
   const { t } = useTranslation();
@@ -39,8 +46,10 @@ export function useSectionField(form, name) {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
-  useImperativeHandle(ref, () => ({ focus: () => scrollToSection?.() }));
+  const [offsetY, onLayout] = useLayoutOffset();
+  useImperativeHandle(ref, () => ({ focus: () => scrollToSection?.(offsetY.current) }));
 
   const code = fieldState.error?.message;
-  return { value, onChange, error: code && t(`jobForm.errors.${code}`, { defaultValue: translateFieldError(code) }) };
+  const error = code && t(`jobForm.errors.${code}`, { defaultValue: translateFieldError(code) });
+  return { value, error, onChange, onLayout };
 }

@@ -1,7 +1,7 @@
 import { getVehicleError, OFFER_DURATION_MINUTES } from '@kerbline/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/ui';
+import { Banner, Column } from '../../../components/ui';
 import { useFleet } from '../../../hooks/useFleet';
 import { joinDetails } from '../../../i18n/format';
 import { useSectionField } from './FormSection';
@@ -11,7 +11,7 @@ import { OptionField } from './OptionField';
 export function OfferField({ form }) {
   const { t } = useTranslation();
   const drivers = useFleet().data?.drivers ?? [];
-  const field = useSectionField(form, 'offeredDriverId');
+  const { onLayout, ...field } = useSectionField(form, 'offeredDriverId');
   const [vehicleClass, passengers] = useWatch({ control: form.control, name: ['vehicleClass', 'passengers'] });
   if (drivers.length === 0 && field.value === null) {
     return null;
@@ -27,7 +27,7 @@ export function OfferField({ form }) {
   const offeredDriver = drivers.find(({ id }) => id === field.value);
   const vehicleError = offeredDriver && getVehicleError({ vehicleClass, passengers }, offeredDriver.vehicle);
   return (
-    <>
+    <Column gap="md" onLayout={onLayout}>
       <OptionField
         {...field}
         label={t('jobForm.offerTo')}
@@ -38,6 +38,6 @@ export function OfferField({ form }) {
       {vehicleError && (
         <Banner message={t(`jobForm.offerWarnings.${vehicleError}`, { name: offeredDriver.displayName })} />
       )}
-    </>
+    </Column>
   );
 }

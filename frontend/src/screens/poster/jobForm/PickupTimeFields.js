@@ -33,7 +33,7 @@ function RepeatedTimeChoice({ time, instantIndex, onChange }) {
 export function PickupTimeFields({ form, timeZone }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useAdapters();
-  const { value, onChange, error } = useSectionField(form, 'pickupAt');
+  const { value, error, onChange, onLayout } = useSectionField(form, 'pickupAt');
   const [pickerMode, setPickerMode] = useState(null);
   const today = getLocalDate(useServerNow(), timeZone ?? getDeviceTimeZone());
   const timeLabel = timeZone ? t('jobForm.timeIn', { zone: formatZoneName(timeZone) }) : t('jobForm.time');
@@ -53,7 +53,7 @@ export function PickupTimeFields({ form, timeZone }) {
   }
 
   return (
-    <>
+    <Column onLayout={onLayout}>
       <CellRow>
         <SelectField
           isFrameless
@@ -74,10 +74,10 @@ export function PickupTimeFields({ form, timeZone }) {
           onPress={() => setPickerMode('time')}
         />
       </CellRow>
+      <CellError message={error} />
       {timeZone && listPickupInstants(value, timeZone).length > 1 && (
         <RepeatedTimeChoice {...value} onChange={(instantIndex) => onChange({ ...value, instantIndex })} />
       )}
-      <CellError message={error} />
       {pickerMode && (
         <DateTimePicker
           mode={pickerMode}
@@ -86,7 +86,7 @@ export function PickupTimeFields({ form, timeZone }) {
           onClose={() => setPickerMode(null)}
         />
       )}
-    </>
+    </Column>
   );
 }
 
