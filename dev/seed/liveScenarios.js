@@ -30,7 +30,7 @@ export function listLiveScenarios({ luke, nadia, owen, lanternBay }, now) {
   const scenarios = [
     { name: 'completed', leadMinutes: -120, variant: 9, driver: luke, steps: COMPLETION_STEPS },
     { name: 'urgent', leadMinutes: 55, variant: 6, driver: owen, steps: AUTOMATIC_RELEASE_STEPS },
-    { name: 'unconfirmed', leadMinutes: 180, variant: 0, driver: luke, steps: [TAKE_STEP] },
+    { name: 'unconfirmed', leadMinutes: 180, variant: 0, driver: luke, steps: [{ ...TAKE_STEP, offsetMinutes: -285 }] },
     { name: 'offered', leadMinutes: 420, variant: 12, driver: luke, steps: [], offeredDriverId: luke.id },
     { name: 'no-show', leadMinutes: -105, variant: 2, driver: owen, steps: [...WAITING_STEPS, NO_SHOW_STEP] },
     { name: 'waiting', leadMinutes: -5, variant: 4, driver: owen, steps: WAITING_STEPS },

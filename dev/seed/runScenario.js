@@ -17,6 +17,7 @@ import {
   isUnderway,
   JobEventType,
   ReasonCode,
+  subtractMinutes,
 } from '@kerbline/domain';
 import { ACCEPTED_CARD_NUMBER } from '../fakes/gateways/fakeFeeGateway.js';
 import { renderDemoPhoto } from './demoPhotos.js';
@@ -66,13 +67,17 @@ export async function runStep(context, { job, poster, driver }, { offsetMinutes,
   }
 }
 
+function getPostingTime({ pickupAt, steps: [firstStep], postingAgeMinutes = 0 }, now) {
+  if (firstStep) {
+    return addMinutes(pickupAt, firstStep.offsetMinutes - POSTING_TO_FIRST_STEP_MINUTES);
+  }
+  return subtractMinutes(now, postingAgeMinutes);
+}
+
 export async function runScenario(context, scenario, now) {
   const { id, poster, driver, variant, pickupAt, steps, offeredDriverId } = scenario;
   const tripFields = buildTripFields(variant, scenario.vehicleClass ?? driver.vehicle.vehicleClass);
-  const [firstStep] = steps;
-  context.clock.setTime(
-    firstStep ? addMinutes(pickupAt, firstStep.offsetMinutes - POSTING_TO_FIRST_STEP_MINUTES) : now,
-  );
+  context.clock.setTime(getPostingTime(scenario, now));
   const { job } = await postJob(context, poster, { ...tripFields, id, pickupAt, offeredDriverId });
   for (const step of steps) {
     await runStep(context, { job, poster, driver }, step);

@@ -34,7 +34,9 @@ function buildScenario({ lanternBay, bastion }, { date, dayNumber }, hour, overr
   const time = [hour, ((variant * 7) % 12) * 5].map((value) => String(value).padStart(2, '0')).join(':');
   const [pickupAt] = findZonedInstants(date, time, DEMO_TIME_ZONE);
   const poster = variant % 3 === 0 ? bastion : lanternBay;
-  return { key: `${date} ${hour}`, poster, variant, pickupAt, steps: [], ...overrides };
+  // Spreads the postings over the interval from 2.5 to 12.5 hours ago.
+  const postingAgeMinutes = 150 + ((variant * 137) % 600);
+  return { key: `${date} ${hour}`, poster, variant, pickupAt, postingAgeMinutes, steps: [], ...overrides };
 }
 
 export function listPoolScenarios(users, now) {

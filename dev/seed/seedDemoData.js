@@ -23,6 +23,7 @@ import { listLiveScenarios } from './liveScenarios.js';
 import { runScenario, runStep } from './runScenario.js';
 import { listHistoryScenarios, listPoolScenarios, listUpcomingScenarios } from './scheduledScenarios.js';
 import { seedAccounts } from './seedAccounts.js';
+import { seedPayouts } from './seedPayouts.js';
 
 const SCENARIO_SOURCES = [listHistoryScenarios, listLiveScenarios, listUpcomingScenarios, listPoolScenarios];
 const UNREAD_NOTIFICATION_AGE_MINUTES = 120;
@@ -93,9 +94,11 @@ export async function seedDemoData(appContext) {
     gateways: { ...appContext.gateways, ...createFakeGateways() },
   };
   await restoreMissingPhotos(context);
-  await seedJobs(context, await seedAccounts(context), now);
+  const users = await seedAccounts(context);
+  await seedJobs(context, users, now);
 
   context.clock.setTime(now);
+  await seedPayouts(context, [users.lanternBay, users.bastion]);
   await sendAtRiskAlerts(context);
   const sentBefore = subtractMinutes(now, UNREAD_NOTIFICATION_AGE_MINUTES);
   await markDemoNotificationsRead(context.database, { sentBefore, readAt: now });

@@ -103,6 +103,18 @@ for (const [description, elapsedMinutes] of Object.entries({
       );
     });
 
+    test('leaves Luke Borg 3 unread notifications', async () => {
+      const { unreadCount } = await fetchResource(context, await signInAs('luke.borg@example.com'), '/notifications');
+
+      assert.equal(unreadCount, 3);
+    });
+
+    test("has verified Luke Borg's bank account with a paid batch", async () => {
+      const { verified } = await fetchResource(context, await signInAs('luke.borg@example.com'), '/me/payout-account');
+
+      assert.equal(verified, true);
+    });
+
     test('records no event in the future', async () => {
       const events = await listRows(context, 'jobEvents');
 
