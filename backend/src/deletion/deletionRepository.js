@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES, JobStatus } from '@kerbline/domain';
+import { ACTIVE_STATUSES, JobStatus, PaymentMethod } from '@kerbline/domain';
 import { countRows } from '../database/countRows.js';
 
 function selectOpenPostings(database, posterId) {
@@ -7,6 +7,14 @@ function selectOpenPostings(database, posterId) {
 
 export function listOpenPostingIds(database, posterId) {
   return selectOpenPostings(database, posterId).select('id').execute();
+}
+
+export function countActiveCardJobs(database, driverId) {
+  const cardJobs = database
+    .selectFrom('jobs')
+    .where('driverId', '=', driverId)
+    .where('paymentMethod', '=', PaymentMethod.CARD);
+  return countRows(cardJobs.where('status', 'in', ACTIVE_STATUSES));
 }
 
 /** Counts what a deletion cancels, and what delays it. */

@@ -6,6 +6,7 @@ const deletionStatusResponseSchema = z.object({
   openPostingCount: z.int(),
   unfinishedJobCount: z.int(),
   hasUnsettledMoney: z.boolean(),
+  needsPayoutAccount: z.boolean(),
 });
 
 export function registerDeletionRoutes(app, context) {

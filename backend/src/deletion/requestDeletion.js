@@ -4,7 +4,8 @@ import { findUser, lockUser, updateUser } from '../accounts/userRepository.js';
 import { runTransaction } from '../database/transaction.js';
 import { applyEvent } from '../dispatch/applyEvent.js';
 import { findJobForUpdate } from '../jobs/jobRepository.js';
-import { countOutstandingItems, listOpenPostingIds } from './deletionRepository.js';
+import { findPayoutAccount } from '../payouts/payoutAccountRepository.js';
+import { countActiveCardJobs, countOutstandingItems, listOpenPostingIds } from './deletionRepository.js';
 
 export async function cancelOpenPostings(transaction, posterId) {
   const event = { type: JobEventType.CANCELLED, actor: Actor.POSTER, actorId: posterId };
@@ -30,9 +31,12 @@ export function requestDeletion(context, userId) {
 
 export async function getDeletionStatus({ database }, userId) {
   const counts = await countOutstandingItems(database, userId);
+  const isPayoutExpected = counts.unpaidPayoutCount + (await countActiveCardJobs(database, userId)) > 0;
   return {
     openPostingCount: counts.openPostingCount,
     unfinishedJobCount: counts.drivenJobCount + counts.assignedPostingCount,
     hasUnsettledMoney: counts.unpaidPayoutCount + counts.owedPayoutCount > 0,
+    // An anonymised driver cannot sign in to add an account, and could never be paid.
+    needsPayoutAccount: isPayoutExpected && !(await findPayoutAccount(database, userId)),
   };
 }

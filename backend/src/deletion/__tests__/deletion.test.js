@@ -86,8 +86,23 @@ test('reports what a request would cancel and what must finish first', async () 
 
   const deletionStatus = await fetchResource(context, poster, '/me/deletion-status');
 
-  assert.deepEqual(deletionStatus, { openPostingCount: 1, unfinishedJobCount: 1, hasUnsettledMoney: true });
+  assert.deepEqual(deletionStatus, {
+    openPostingCount: 1,
+    unfinishedJobCount: 1,
+    hasUnsettledMoney: true,
+    needsPayoutAccount: false,
+  });
 });
+
+for (const status of ['taken', 'completed']) {
+  test(`reports that the driver of a ${status} card job needs a payout account`, async () => {
+    const { driver } = await createTransfer(context, status);
+
+    const deletionStatus = await fetchResource(context, driver, '/me/deletion-status');
+
+    assert.equal(deletionStatus.needsPayoutAccount, true);
+  });
+}
 
 test('cancels the open postings and leaves the assigned ones', async () => {
   const { poster } = await createTransfer(context, 'open');

@@ -44,6 +44,9 @@ export const deletion = {
   immediate: "Your data is deleted within minutes, and you're signed out.",
   unsettledMoney: 'The details needed for an outstanding payment are kept until it is settled.',
   confirm: 'Delete my data',
+  confirmWithoutPayout: 'Delete and give up my payout',
+  addAccountTitle: 'Add your bank account first',
+  addAccountMessage: "Without it we can't pay your card earnings, and you can't add it after deletion.",
   pendingTitle: 'Deletion requested',
   pendingMessage: "Your data is deleted once your jobs have finished. You can't post or take new jobs.",
 };

@@ -44,6 +44,9 @@ export const deletion = {
   immediate: 'Verileriniz birkaç dakika içinde silinir ve oturumunuz kapanır.',
   unsettledMoney: 'Bekleyen bir ödeme için gereken bilgiler, ödeme tamamlanana kadar saklanır.',
   confirm: 'Verilerimi sil',
+  confirmWithoutPayout: 'Sil ve ödememden vazgeç',
+  addAccountTitle: 'Önce banka hesabınızı ekleyin',
+  addAccountMessage: 'Hesap olmadan kart kazançlarınızı ödeyemeyiz; silme sonrasında hesap ekleyemezsiniz.',
   pendingTitle: 'Silme talebi alındı',
   pendingMessage: 'İşleriniz bitince verileriniz silinir. Yeni iş veremez veya alamazsınız.',
 };

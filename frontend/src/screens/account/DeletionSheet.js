@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner, ConfirmationSheet, Skeleton, SkeletonGroup } from '../../components/ui';
@@ -45,6 +46,7 @@ function DeletionConsequences({ query: { data: status, error, refetch } }) {
 
 export function DeletionSheet({ onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const storeProfileFields = useStoreProfileFields();
   const statusQuery = useQuery({ queryKey: queryKeys.deletionStatus, queryFn: fetchDeletionStatus, gcTime: 0 });
   const mutation = useMutation({
@@ -53,17 +55,33 @@ export function DeletionSheet({ onClose }) {
     onError: (error) => showErrorToast(error),
   });
 
+  const needsPayoutAccount = statusQuery.data?.needsPayoutAccount;
+
+  function openBankAccount() {
+    onClose();
+    navigation.navigate('BankAccount');
+  }
+
   return (
     <ConfirmationSheet
       isDestructive
       title={t('deletion.title')}
       message={t('deletion.message')}
-      confirmLabel={t('deletion.confirm')}
+      confirmLabel={needsPayoutAccount ? t('deletion.confirmWithoutPayout') : t('deletion.confirm')}
       isBusy={mutation.isPending}
       isDisabled={!statusQuery.isSuccess}
       onConfirm={() => mutation.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     >
+      {needsPayoutAccount && (
+        <Banner
+          tone="danger"
+          icon="business-outline"
+          title={t('deletion.addAccountTitle')}
+          message={t('deletion.addAccountMessage')}
+          onPress={openBankAccount}
+        />
+      )}
       <DeletionConsequences query={statusQuery} />
     </ConfirmationSheet>
   );

@@ -121,6 +121,15 @@ describe('data deletion', () => {
     expect(await screen.findByText('2 jobs must finish first')).toBeOnTheScreen();
   });
 
+  test('leads a driver who is owed money to the bank account form', async () => {
+    await renderProfile({ routes: { 'GET /me/deletion-status': { needsPayoutAccount: true } } });
+    await pressButton('Request data deletion');
+
+    await pressButton(/Add your bank account first/);
+
+    expect(await screen.findByLabelText('IBAN')).toBeOnTheScreen();
+  });
+
   test('shows a confirmed request as pending', async () => {
     await renderProfile({ routes });
     await pressButton('Request data deletion');
