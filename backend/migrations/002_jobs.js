@@ -1,4 +1,4 @@
-import { createTable, ID_TYPE } from '../src/database/schemaDefinition.js';
+import { CODE_TYPE, createTable, ID_TYPE } from '../src/database/schemaDefinition.js';
 
 export async function up(database) {
   await createTable(
@@ -31,12 +31,12 @@ export async function up(database) {
      flightNumber VARCHAR(16) NULL,
      passengerName VARCHAR(100) NULL,
      passengerPhone VARCHAR(20) NULL,
-     searchText TEXT COLLATE utf8mb4_bin NULL,
+     searchText VARCHAR(700) COLLATE utf8mb4_bin NULL,
      earnings INT NOT NULL,
      fee INT NOT NULL,
-     currency CHAR(3) NOT NULL,
-     paymentMethod VARCHAR(8) NOT NULL,
-     status VARCHAR(16) NOT NULL,
+     currency ${CODE_TYPE} NOT NULL,
+     paymentMethod ${CODE_TYPE} NOT NULL,
+     status ${CODE_TYPE} NOT NULL,
      previousStatus VARCHAR(16) NULL,
      problemReasonCode VARCHAR(32) NULL,
      mismatchEventType VARCHAR(16) NULL,
@@ -53,7 +53,7 @@ export async function up(database) {
      createdAt DATETIME(3) NOT NULL,
      updatedAt DATETIME(3) NOT NULL,
      INDEX jobs_by_status (status, pickupAt, id, pickupLat, pickupLng),
-     INDEX jobs_by_poster_status (posterId, status, pickupAt, id),
+     INDEX jobs_by_poster_status (posterId, status, pickupAt, id, searchText),
      INDEX jobs_by_poster_creation (posterId, createdAt),
      INDEX jobs_by_driver_pickup (driverId, pickupAt, id),
      INDEX jobs_by_driver_status (driverId, status, pickupAt, id, currency, paymentMethod, earnings, fee),

@@ -1,4 +1,4 @@
-import { createTable, ID_TYPE } from '../src/database/schemaDefinition.js';
+import { CODE_TYPE, createTable, ID_TYPE } from '../src/database/schemaDefinition.js';
 
 export async function up(database) {
   await createTable(
@@ -65,7 +65,7 @@ export async function up(database) {
      posterId ${ID_TYPE} NOT NULL,
      driverId ${ID_TYPE} NOT NULL,
      amount INT NOT NULL,
-     currency CHAR(3) NOT NULL,
+     currency ${CODE_TYPE} NOT NULL,
      completedAt DATETIME(3) NOT NULL,
      receivedAt DATETIME(3) NULL,
      batchId ${ID_TYPE} NULL,

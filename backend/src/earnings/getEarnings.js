@@ -83,7 +83,10 @@ async function loadEntries(database, driverId, bucketDates, timeZone) {
 export async function getEarnings({ database, clock }, driverId, timeZone) {
   const boundaries = getPeriodBoundaries(getLocalDate(clock.now(), timeZone));
   const bucketDates = [...new Set(Object.values(boundaries).flat())].sort();
-  const entries = await loadEntries(database, driverId, bucketDates, timeZone);
+  const [entries, payouts] = await Promise.all([
+    loadEntries(database, driverId, bucketDates, timeZone),
+    sumPayouts(database, driverId),
+  ]);
   const weekEntries = selectPeriod(entries, boundaries.week);
   const monthEntries = selectPeriod(entries, boundaries.month);
   return {
@@ -95,6 +98,6 @@ export async function getEarnings({ database, clock }, driverId, timeZone) {
       month: buildSeries(monthEntries),
       allTime: buildSeries(selectPeriod(entries, boundaries.year)),
     },
-    payouts: await sumPayouts(database, driverId),
+    payouts,
   };
 }

@@ -1,5 +1,8 @@
 import { ACTIVE_STATUSES, foldText, getLocalDate } from '@kerbline/domain';
 
+// The column is part of an index, whose keys are limited to 3,072 bytes.
+const MAX_SEARCH_TEXT_LENGTH = 700;
+
 /** Returns the columns that repeat other columns in a form that SQL can filter. */
 export function getDerivedColumns(job) {
   const { passengerName, flightNumber, pickupAddress, pickupArea, dropoffAddress, dropoffArea } = job;
@@ -9,11 +12,12 @@ export function getDerivedColumns(job) {
     flightNumber,
     compactFlightNumber,
     pickupAddress,
-    pickupArea,
     dropoffAddress,
+    pickupArea,
     dropoffArea,
   ];
-  return { pickupLocalDate: getLocalDate(job.pickupAt, job.tz), searchText: foldText(texts.join(' ')) };
+  const searchText = foldText(texts.join(' ')).slice(0, MAX_SEARCH_TEXT_LENGTH);
+  return { pickupLocalDate: getLocalDate(job.pickupAt, job.tz), searchText };
 }
 
 export async function insertJob(database, job) {

@@ -55,24 +55,25 @@ export function fetchPostedJobsPage(database, posterId, { tab, search, now, curs
   return fetchPage(query.select(rankKey.expression.as(rankKey.field)), [rankKey, ...PICKUP_SORT_KEYS], page);
 }
 
-/** Returns an object with the number of rows of `query` that meet each of the `[name, condition]` entries. */
-function countByCondition(query, entries) {
-  const counts = entries.map(([name, condition]) => sql`COUNT(CASE WHEN ${condition} THEN 1 END)`.as(name));
-  return query.select(counts).executeTakeFirst();
-}
-
-export function countJobsByTab(database, posterId, search) {
-  const entries = Object.entries(STATUSES_BY_POSTED_TAB).map(([tab, statuses]) => [
-    tab,
-    sql`status IN (${sql.join(statuses)})`,
-  ]);
-  return countByCondition(filterPostedJobs(database.selectFrom('jobs'), posterId, search), entries);
+export async function countJobsByTab(database, posterId, search) {
+  const rows = await filterPostedJobs(database.selectFrom('jobs'), posterId, search)
+    .select(['status', database.fn.countAll().as('jobCount')])
+    .groupBy('status')
+    .execute();
+  const countJobs = (statuses) =>
+    rows.filter(({ status }) => statuses.includes(status)).reduce((sum, { jobCount }) => sum + jobCount, 0);
+  return Object.fromEntries(
+    Object.entries(STATUSES_BY_POSTED_TAB).map(([tab, statuses]) => [tab, countJobs(statuses)]),
+  );
 }
 
 export function countJobsByAttentionReason(database, posterId, now) {
   const conditions = buildAttentionConditions(now);
-  const query = filterPostedJobs(database.selectFrom('jobs'), posterId).where((builder) =>
-    builder.or(Object.values(conditions)),
+  const counts = Object.entries(conditions).map(([reason, condition]) =>
+    sql`COUNT(CASE WHEN ${condition} THEN 1 END)`.as(reason),
   );
-  return countByCondition(query, Object.entries(conditions));
+  return filterPostedJobs(database.selectFrom('jobs'), posterId)
+    .where((builder) => builder.or(Object.values(conditions)))
+    .select(counts)
+    .executeTakeFirst();
 }

@@ -15,14 +15,26 @@ function buildFrame(events) {
   return Buffer.from(events.map(({ record }) => record).join(''));
 }
 
+/** Maps the id of each user whom an event names to the broadcasts and that user's own events, in order. */
+function groupEventsByNamedUser(events) {
+  const namedUserIds = events.flatMap(({ userIds, excludedUserIds }) => userIds ?? excludedUserIds);
+  const eventsByUserId = new Map(namedUserIds.map((userId) => [userId, []]));
+  for (const event of events) {
+    for (const userId of event.userIds ?? eventsByUserId.keys()) {
+      eventsByUserId.get(userId).push(event);
+    }
+  }
+  return eventsByUserId;
+}
+
 /** Every driver whom no event names receives the same buffer, so the cost per connection is one socket write. */
 function sendEvents(connections, events) {
-  const namedUserIds = new Set(events.flatMap(({ userIds, excludedUserIds }) => userIds ?? excludedUserIds));
+  const eventsByUserId = groupEventsByNamedUser(events);
   const broadcastFrame = buildFrame(events.filter(({ userIds }) => !userIds));
   for (const connection of connections) {
     const { user } = connection;
-    if (namedUserIds.has(user.id)) {
-      const userEvents = events.filter((event) => isRecipient(user, event));
+    if (eventsByUserId.has(user.id)) {
+      const userEvents = eventsByUserId.get(user.id).filter((event) => isRecipient(user, event));
       if (userEvents.length > 0) {
         connection.sendFrame(buildFrame(userEvents));
       }

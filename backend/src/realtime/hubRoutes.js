@@ -21,9 +21,10 @@ export function registerHubRoutes(app, { eventBus }) {
     availableTransports: [{ transport: 'WebSockets', transferFormats: ['Text'] }],
   }));
 
+  // An upgrade response has none of helmet's headers, but each socket would keep them in memory.
   app.get(
     '/hubs/jobs',
-    { websocket: true, config: { acceptsQueryToken: true }, preHandler: assertEventBusConnected },
+    { websocket: true, helmet: false, config: { acceptsQueryToken: true }, preHandler: assertEventBusConnected },
     (socket, request) => hub.addConnection(socket, request.user),
   );
 }
