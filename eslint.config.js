@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -26,6 +27,7 @@ const FRONTEND_LAYERS = [
   ['theme', 'i18n'],
 ];
 
+const BENCH_PACKAGE = JSON.parse(readFileSync(new URL('./bench/package.json', import.meta.url)));
 const TEST_FILES = ['**/__tests__/**'];
 const HERMES_MESSAGE = 'Hermes does not implement it.';
 
@@ -99,6 +101,13 @@ export default defineConfig([
           ],
         },
       ],
+    },
+  },
+  {
+    // The root `npm ci` does not install these packages.
+    files: ['bench/**'],
+    rules: {
+      'import/no-unresolved': ['error', { ignore: Object.keys(BENCH_PACKAGE.dependencies).map((name) => `^${name}$`) }],
     },
   },
   {
