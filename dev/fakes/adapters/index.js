@@ -6,6 +6,7 @@ import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeLocalNotifications } from './fakeLocalNotifications';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeNetwork } from './fakeNetwork';
+import { createFakePermission } from './fakePermission';
 import { createFakePhotoStore } from './fakePhotoStore';
 import { createFakeSystem } from './fakeSystem';
 import { createFakeTokenStore } from './fakeTokenStore';
@@ -20,6 +21,7 @@ export function createFakeAdapters({ sessionStorage, localStorage } = {}) {
     photoStore: createFakePhotoStore(localStorage),
     location: createFakeLocation((position) => reportTrackedPosition(adapters, position)),
     localNotifications: createFakeLocalNotifications(),
+    exactAlarms: createFakePermission(),
     tokenStore: createFakeTokenStore(sessionStorage),
     network: createFakeNetwork(),
     system: createFakeSystem(),

@@ -15,15 +15,16 @@ function useAreNotificationsAllowed() {
 /** Keeps the confirmation reminders of the driver's `jobs` scheduled. `jobs` is undefined while it is unknown. */
 export function useLocalReminders(jobs) {
   const { i18n } = useTranslation();
-  const { localNotifications, crashReporter } = useAdapters();
+  const { localNotifications, exactAlarms, crashReporter } = useAdapters();
   const isAllowed = useAreNotificationsAllowed();
+  const exactAlarmStatus = usePermission(exactAlarms).status;
   const clockOffsetMs = useSyncExternalStore(clockOffsetStore.subscribe, clockOffsetStore.getValue);
 
   useEffect(() => {
     if (jobs && isAllowed) {
       synchronizeReminders(localNotifications, jobs).catch(crashReporter.recordError);
     }
-  }, [localNotifications, crashReporter, jobs, isAllowed, clockOffsetMs, i18n.language]);
+  }, [localNotifications, crashReporter, jobs, isAllowed, exactAlarmStatus, clockOffsetMs, i18n.language]);
 }
 
 /** Shows each notification of the hub as a system notification. */

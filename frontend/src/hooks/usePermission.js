@@ -13,7 +13,7 @@ function getStatusStore(adapter) {
 }
 
 /**
- * Returns `{ status, requestPermission }` for the location, camera or notification `adapter`.
+ * Returns `{ status, requestPermission }` for an `adapter` that has getPermission and requestPermission.
  * `status` is a PermissionStatus, undefined at first. requestPermission resolves to the new status.
  */
 export function usePermission(adapter) {

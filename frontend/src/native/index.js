@@ -3,7 +3,7 @@ import { setApiUrl } from '../services/apiClient';
 import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
-import { listenForNotificationTaps, localNotifications } from './localNotifications';
+import { exactAlarms, listenForNotificationTaps, localNotifications } from './localNotifications';
 import { defineLocationTask, location } from './location';
 import { selectMapView } from './map/selectMapView';
 import { network } from './network';
@@ -21,6 +21,7 @@ export const nativeAdapters = {
   photoStore,
   location,
   localNotifications,
+  exactAlarms,
   tokenStore,
   network,
   system,

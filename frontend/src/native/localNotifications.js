@@ -62,11 +62,18 @@ async function buildNotification({ id, title, message, jobId }) {
   };
 }
 
-/** Doze defers the default trigger. An exact alarm needs a permission that Android 14 and later withhold at first. */
-async function scheduleNotification({ timestamp, ...content }) {
+/** Notifee reports the setting as enabled on iOS and before Android 12. */
+async function getExactAlarmPermission() {
   const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED
+    ? PermissionStatus.GRANTED
+    : PermissionStatus.UNDETERMINED;
+}
+
+/** Uses an alarm, because Doze defers the default trigger. */
+async function scheduleNotification({ timestamp, ...content }) {
   const type =
-    android.alarm === AndroidNotificationSetting.ENABLED
+    (await getExactAlarmPermission()) === PermissionStatus.GRANTED
       ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
       : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   const trigger = { type: TriggerType.TIMESTAMP, timestamp, alarmManager: { type } };
@@ -102,4 +109,11 @@ export const localNotifications = {
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   cancelScheduled: (id) => notifee.cancelTriggerNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
+};
+
+/** The permission that Android 14 and later withhold at first. Without it, a reminder can be up to an hour late. */
+export const exactAlarms = {
+  getPermission: getExactAlarmPermission,
+  // This permission has a settings screen instead of a dialog. Its result is read when the app returns to the foreground.
+  requestPermission: () => notifee.openAlarmPermissionSettings().then(getExactAlarmPermission),
 };

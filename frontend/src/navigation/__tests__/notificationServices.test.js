@@ -39,6 +39,17 @@ test('schedules the reminders after the driver allows notifications', async () =
   await waitForReminderCount(adapters, 2);
 });
 
+test('schedules the reminders again after the driver allows exact alarms', async () => {
+  const { adapters } = await renderActiveJob(job, { permissions: { exactAlarms: 'undetermined' } });
+  await waitForReminderCount(adapters, 2);
+  await screen.findByText('Get your reminders on time');
+  await adapters.localNotifications.cancelAll();
+
+  await pressButton('Allow alarms');
+
+  await waitForReminderCount(adapters, 2);
+});
+
 test('shows a notification from the hub on the phone', async () => {
   const { adapters, hub } = await renderActiveJob(job);
 

@@ -40,6 +40,11 @@ export const permissionNotices = {
     denied: "This phone can't remind you before the deadline.",
     allow: 'Allow notifications',
   },
+  exactAlarms: {
+    undeterminedTitle: 'Get your reminders on time',
+    undetermined: 'Android can hold them back until after the deadline. Allow "Alarms & reminders" to prevent that.',
+    allow: 'Allow alarms',
+  },
 };
 
 export const queue = {

@@ -40,6 +40,12 @@ export const permissionNotices = {
     denied: 'Bu telefon son onay saatinden önce hatırlatma yapamaz.',
     allow: 'Bildirimlere izin ver',
   },
+  exactAlarms: {
+    undeterminedTitle: 'Hatırlatmaları zamanında alın',
+    undetermined:
+      'Android bunları son onay saatinden sonraya erteleyebilir. Önlemek için "Alarmlar ve hatırlatıcılar" iznini açın.',
+    allow: 'Alarmlara izin ver',
+  },
 };
 
 export const queue = {

@@ -64,3 +64,9 @@ test('says that no reminder can appear when notifications are denied', async () 
 
   expect(await screen.findByText("This phone can't remind you before the deadline.")).toBeOnTheScreen();
 });
+
+test('asks for exact alarms when reminders could be late', async () => {
+  await renderActiveJob(buildTakenJob(), { permissions: { exactAlarms: 'undetermined' } });
+
+  expect(await screen.findByText('Get your reminders on time')).toBeOnTheScreen();
+});

@@ -30,12 +30,15 @@ function PermissionBanner({ name, icon, adapter }) {
   );
 }
 
-/** Asks for the permission that the stage of `job` needs: notifications until it is confirmed, and then location. */
+/** Asks for the permission that the stage of `job` needs: those of reminders until it is confirmed, and then location. */
 export function PermissionNotices({ job }) {
-  const { location, localNotifications } = useAdapters();
-  return isAwaitingConfirmation(job) ? (
-    <PermissionBanner name="notifications" icon="notifications-outline" adapter={localNotifications} />
-  ) : (
-    <PermissionBanner name="location" icon="location-outline" adapter={location} />
-  );
+  const { location, localNotifications, exactAlarms } = useAdapters();
+  const notificationStatus = usePermission(localNotifications).status;
+  if (!isAwaitingConfirmation(job)) {
+    return <PermissionBanner name="location" icon="location-outline" adapter={location} />;
+  }
+  if (notificationStatus !== PermissionStatus.GRANTED) {
+    return <PermissionBanner name="notifications" icon="notifications-outline" adapter={localNotifications} />;
+  }
+  return <PermissionBanner name="exactAlarms" icon="alarm-outline" adapter={exactAlarms} />;
 }
