@@ -2,7 +2,7 @@ import { Actor, FeeOutcome, JobStatus, ReasonCode } from './enums.js';
 import { isUnderway } from './jobStatus.js';
 import { getMinutesUntilPickup, MINUTES_PER_DAY } from './time.js';
 
-export const FREE_RELEASE_MINUTES = MINUTES_PER_DAY;
+const FREE_RELEASE_MINUTES = MINUTES_PER_DAY;
 
 function isDriverAtFault(job, now) {
   const hasVehicleProblem = job.status === JobStatus.PROBLEM && job.problemReasonCode === ReasonCode.VEHICLE_PROBLEM;

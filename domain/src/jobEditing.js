@@ -7,7 +7,7 @@ export const MIN_LEAD_MINUTES = 120;
 export const MAX_LEAD_DAYS = 366;
 
 export const FIELDS_LOCKED_WHILE_TAKEN = ['fee', 'currency', 'paymentMethod', 'vehicleClass'];
-export const ADDRESS_FIELDS = ['pickupAddress', 'pickupLat', 'pickupLng', 'dropoffAddress', 'dropoffLat', 'dropoffLng'];
+const ADDRESS_FIELDS = ['pickupAddress', 'pickupLat', 'pickupLng', 'dropoffAddress', 'dropoffLat', 'dropoffLng'];
 
 function getPickupAtErrors(pickupAt, now, { isPostponed = false } = {}) {
   const leadMinutes = getMinutesBetween(now, pickupAt);

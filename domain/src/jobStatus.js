@@ -1,7 +1,7 @@
 import { AttentionReason, JobStatus, PostedTab } from './enums.js';
 import { getMinutesUntilPickup } from './time.js';
 
-export const URGENT_RELEASE_MINUTES = 120;
+const URGENT_RELEASE_MINUTES = 120;
 export const AT_RISK_MINUTES = 30;
 export const STILL_OPEN_ALERT_MINUTES = 90;
 export const OFFER_DURATION_MINUTES = 30;
@@ -20,7 +20,7 @@ export const ACTIVE_STATUSES = [
   ...STATUSES_BY_POSTED_TAB[PostedTab.IN_PROGRESS],
 ];
 
-export const TERMINAL_STATUSES = [JobStatus.COMPLETED, JobStatus.CANCELLED];
+const TERMINAL_STATUSES = [JobStatus.COMPLETED, JobStatus.CANCELLED];
 
 export function isActive(job) {
   return ACTIVE_STATUSES.includes(job.status);

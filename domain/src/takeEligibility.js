@@ -3,7 +3,7 @@ import { isActive, isInPool, isUrgent } from './jobStatus.js';
 import { getMinutesBetween, getMinutesUntilPickup } from './time.js';
 
 export const TAKE_CUTOFF_MINUTES = 60;
-export const MIN_PICKUP_GAP_MINUTES = 90;
+const MIN_PICKUP_GAP_MINUTES = 90;
 
 function doJobsOverlap(job, otherJob) {
   const gapMinutes = getMinutesBetween(job.pickupAt, otherJob.pickupAt);

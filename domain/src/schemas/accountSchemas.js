@@ -13,7 +13,7 @@ import {
   phoneSchema,
 } from './fieldSchemas.js';
 
-export const MAX_SEAT_COUNT = 60;
+const MAX_SEAT_COUNT = 60;
 export const MAX_ALERT_RADIUS_KM = 500;
 const MAX_PLATE_LENGTH = 20;
 const MAX_TOKEN_LENGTH = 512;

@@ -6,7 +6,7 @@ import { isValidTimeZone } from '../zonedTime.js';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_ADDRESS_LENGTH = 255;
-export const MAX_NOTES_LENGTH = 500;
+const MAX_NOTES_LENGTH = 500;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
