@@ -38,6 +38,10 @@ const VARIABLES = {
     createUrlSchema(/^mysql$/, (url) => url.pathname.length > 1),
     'mysql://USER:PASSWORD@HOST:PORT/DATABASE',
   ],
+  DATABASE_TIMEOUT_MS: [
+    createNumericTextSchema(z.int().min(1000).max(600_000)).default(10_000),
+    'an integer from 1000 to 600000',
+  ],
   PUBLIC_URL: [secureUrlSchema, 'the https:// address of this server'],
   EVIDENCE_DIRECTORY: [z.string().refine(isWritableDirectory), 'an existing, writable directory'],
   IBAN_ENCRYPTION_KEY: [
@@ -104,6 +108,7 @@ export function readConfig(environment) {
     logLevel: values.LOG_LEVEL,
     publicUrl: values.PUBLIC_URL,
     databaseUrl: values.DATABASE_URL,
+    databaseTimeoutMs: values.DATABASE_TIMEOUT_MS,
     evidenceDirectory: values.EVIDENCE_DIRECTORY,
     ibanEncryptionKey: values.IBAN_ENCRYPTION_KEY,
     placesFile: values.PLACES_FILE,

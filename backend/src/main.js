@@ -1,7 +1,7 @@
 // Production entry point. docs/deployment.md describes its environment.
 import { buildApp } from './app.js';
 import { readConfig } from './config.js';
-import { connectDatabase } from './database/connection.js';
+import { connectDatabase, connectDatabaseWithTimeout } from './database/connection.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
 import { createFileStorage } from './gateways/fileStorage.js';
 import { createSmtpMailGateway } from './gateways/smtpMailGateway.js';
@@ -24,8 +24,10 @@ function createGateways({ stripe, smtp, evidenceDirectory, whatsapp, valhallaUrl
 
 try {
   const config = readConfig(process.env);
-  const database = connectDatabase(config.databaseUrl);
-  await migrateDatabase(database);
+  const migrationDatabase = connectDatabase(config.databaseUrl);
+  await migrateDatabase(migrationDatabase);
+  await migrationDatabase.destroy();
+  const database = connectDatabaseWithTimeout(config.databaseUrl, config.databaseTimeoutMs);
   await startServer(await buildApp({ config, database, clock: systemClock, gateways: createGateways(config) }));
 } catch (error) {
   console.error(`Kerbline cannot start. ${error.message}`);

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { RECOVERY_WAIT_OPTIONS } from './faults/settings.js';
 import { registerAccount, registerDriver, signIn } from './support/accountBuilders.js';
 import { connectToHub } from './support/hubClient.js';
 import { createTransfer, getTimeBeforePickup, sendEvent } from './support/jobBuilders.js';
-import { startTcpProxy } from './support/loopbackServers.js';
+import { startTcpProxy } from './support/tcpProxy.js';
 import { assertError, createTestContext, startInstance } from './support/testContext.js';
 
 const redisUrl = process.env.REDIS_URL;
@@ -23,10 +24,10 @@ describe('two instances', { skip: !redisUrl && 'REDIS_URL is not set' }, () => {
 
     async function setRedisAvailable(isAvailable) {
       proxy.setAvailable(isAvailable);
-      await t.waitFor(() => assert.equal(second.eventBus.isConnected(), isAvailable), { timeout: 20_000 });
+      await t.waitFor(() => assert.equal(second.eventBus.isConnected(), isAvailable), RECOVERY_WAIT_OPTIONS);
     }
 
-    return { first, second, setRedisAvailable };
+    return { first, second, proxy, setRedisAvailable };
   }
 
   test('delivers a job that is posted on one instance to a driver on the other', async (t) => {
@@ -98,6 +99,18 @@ describe('two instances', { skip: !redisUrl && 'REDIS_URL is not set' }, () => {
     const { body } = await sendEvent(second, driver, job, { type: 'arriving' });
 
     assert.equal(body.status, 'arriving');
+  });
+
+  test('accepts a confirmation while Redis stops responding, and reconnects afterwards', async (t) => {
+    const { second, proxy } = await startInstances(t);
+    const { job, driver } = await createTransfer(second, 'taken');
+    proxy.setResponsive(false);
+
+    const { body } = await sendEvent(second, driver, job, { type: 'arriving' });
+    proxy.setResponsive(true);
+
+    assert.equal(body.status, 'arriving');
+    await t.waitFor(async () => assert.equal((await signIn(second, driver.email)).status, 200), RECOVERY_WAIT_OPTIONS);
   });
 
   test('refuses a sign-in that it cannot count without Redis', async (t) => {

@@ -1,13 +1,21 @@
+import { MS_PER_SECOND } from '@kerbline/domain';
 import { CompiledQuery, Kysely, MysqlDialect, sql } from 'kysely';
 import { createPool } from 'mysql2';
+import { ACQUIRE_TIMEOUT_CODE, addPoolTimeouts, QUERY_TIMEOUT_CODE } from './poolTimeouts.js';
 
 const CONNECTION_LIMIT = 10;
 const CONNECT_TIMEOUT_MS = 5000;
+
+// In multiples of the query timeout. The pool closes an idle connection well before the server would.
+const POOL_IDLE_TIMEOUT_FACTOR = 3;
+const SERVER_IDLE_TIMEOUT_FACTOR = 6;
 
 // Under REPEATABLE READ, a read that follows a row lock would still return the snapshot from before the lock.
 const SET_ISOLATION_LEVEL = CompiledQuery.raw('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED');
 
 const TRANSIENT_ERROR_CODES = [
+  ACQUIRE_TIMEOUT_CODE,
+  QUERY_TIMEOUT_CODE,
   'ER_CON_COUNT_ERROR',
   'ER_LOCK_DEADLOCK',
   'ER_LOCK_WAIT_TIMEOUT',
@@ -16,16 +24,47 @@ const TRANSIENT_ERROR_CODES = [
   'ER_SERVER_SHUTDOWN',
 ];
 
-export function connectDatabase(databaseUrl) {
-  const pool = createPool({
+function createConnectionPool(databaseUrl, options) {
+  return createPool({
     uri: databaseUrl,
     timezone: 'Z',
     decimalNumbers: true,
     connectionLimit: CONNECTION_LIMIT,
     connectTimeout: CONNECT_TIMEOUT_MS,
+    ...options,
   });
-  const onCreateConnection = (connection) => connection.executeQuery(SET_ISOLATION_LEVEL);
+}
+
+function createKysely(pool, sessionQueries) {
+  async function onCreateConnection(connection) {
+    for (const query of sessionQueries) {
+      await connection.executeQuery(query);
+    }
+  }
   return new Kysely({ dialect: new MysqlDialect({ pool, onCreateConnection }) });
+}
+
+/** Its queries have no timeout, which suits migrations and commands. */
+export function connectDatabase(databaseUrl) {
+  return createKysely(createConnectionPool(databaseUrl), [SET_ISOLATION_LEVEL]);
+}
+
+/** For serving requests. A query fails after `timeoutMs`, and so does the wait for a connection. */
+export function connectDatabaseWithTimeout(databaseUrl, timeoutMs) {
+  const pool = createConnectionPool(databaseUrl, {
+    connectTimeout: Math.min(CONNECT_TIMEOUT_MS, timeoutMs),
+    idleTimeout: POOL_IDLE_TIMEOUT_FACTOR * timeoutMs,
+    // mysql2 applies idleTimeout only if maxIdle is below connectionLimit.
+    maxIdle: CONNECTION_LIMIT - 1,
+    gracefulEnd: true,
+  });
+  // By default the server keeps the row locks of an unreachable client for hours, and the monitor skips locked jobs.
+  const timeoutSeconds = timeoutMs / MS_PER_SECOND;
+  const setTimeouts = CompiledQuery.raw('SET SESSION innodb_lock_wait_timeout = ?, wait_timeout = ?', [
+    Math.ceil(timeoutSeconds),
+    Math.ceil(SERVER_IDLE_TIMEOUT_FACTOR * timeoutSeconds),
+  ]);
+  return createKysely(addPoolTimeouts(pool, timeoutMs), [SET_ISOLATION_LEVEL, setTimeouts]);
 }
 
 export async function isDatabaseReachable(database) {

@@ -13,12 +13,13 @@ import { cancelOpenPostings } from './requestDeletion.js';
 
 async function anonymizeUser(transaction, userId) {
   const { database, gateways, now } = transaction;
-  // Files go first: after a failure the rows still name them, and the next run repeats the removal.
+  // This also locks the jobs, so that no late photo or stage is stored during the rest.
+  await erasePostedJobs(database, userId);
+  // Files go before the commit: after a failure the rows still name them, and the next run repeats the removal.
   for (const { id } of await listUserAssignmentIds(database, userId)) {
     await gateways.evidenceStorage.removePath(id);
   }
   await eraseTimelines(database, userId);
-  await erasePostedJobs(database, userId);
   await deletePersonalRows(database, userId);
   const erasedFields = { passwordHash: null, phone: null, pushToken: null, inviteCode: null, whatsappOptIn: false };
   await updateUser(database, userId, { ...erasedFields, anonymizedAt: now });

@@ -42,15 +42,23 @@ async function storePendingPayment(transaction, { driverId, jobId, jobVersion })
   return { payment, isCreated: true };
 }
 
-/** The client secret leaves the server only after the intent's id is stored, so every charge has a known payment. */
-async function createIntent(context, { id, jobId, driverId, amount, currency }) {
-  const { database } = context;
-  const { stripeCustomerId } = await findUser(database, driverId);
-  const charge = { paymentId: id, amount, currency, customerId: stripeCustomerId };
-  const intent = await callFeeGateway(context, (gateway) => gateway.createIntent(jobId, driverId, charge));
-  if (intent.customerId && intent.customerId !== stripeCustomerId) {
-    await updateUser(database, driverId, { stripeCustomerId: intent.customerId });
+/** The customer is stored first, because the processor refuses a repeated intent request whose parameters differ. */
+async function findOrCreateCustomerId(context, driverId) {
+  const { stripeCustomerId } = await findUser(context.database, driverId);
+  if (stripeCustomerId || !context.gateways.fee.createCustomer) {
+    return stripeCustomerId;
   }
+  const customerId = await callFeeGateway(context, (gateway) => gateway.createCustomer(driverId));
+  await updateUser(context.database, driverId, { stripeCustomerId: customerId });
+  return customerId;
+}
+
+/** The client secret leaves the server only after the intent's id is stored, so every charge has a known payment. */
+async function createIntent(context, { id, jobId, driverId, amount, currency, providerIntentId: existingIntentId }) {
+  const { database } = context;
+  const customerId = await findOrCreateCustomerId(context, driverId);
+  const charge = { paymentId: id, amount, currency, customerId, existingIntentId };
+  const intent = await callFeeGateway(context, (gateway) => gateway.createIntent(jobId, driverId, charge));
   const { providerIntentId } = intent;
   const isStillPending = await updatePayment(database, { id, state: FeePaymentState.PENDING }, { providerIntentId });
   if (!isStillPending) {

@@ -12,7 +12,12 @@ import { runTransaction } from '../database/transaction.js';
 import { countEvidence } from '../evidence/evidenceRepository.js';
 import { assertNoFieldErrors, ConflictError, ForbiddenError, IdConflictError } from '../http/errors.js';
 import { getJobDetail } from '../jobs/getJobDetail.js';
-import { acceptsLateRecords, assertDriverMayReport, getJobAccessForUpdate } from '../jobs/jobAccess.js';
+import {
+  acceptsLateRecords,
+  assertDriverMayReport,
+  getAssignmentAccess,
+  getJobAccessForUpdate,
+} from '../jobs/jobAccess.js';
 import { publishDriverActivity } from '../jobs/publishJobChange.js';
 import { findEvent, insertEvent, listEvents } from '../jobs/timelineRepository.js';
 import { assertTransitionAllowed } from '../jobs/transitionJob.js';
@@ -84,8 +89,8 @@ async function applyGuardedEvent(transaction, { job, assignment }, event) {
 }
 
 /** Returns true if the event was stored as late. */
-async function storeEvent(transaction, user, jobId, fields) {
-  const access = await getJobAccessForUpdate(transaction, user, jobId);
+async function storeEvent(transaction, user, jobId, { assignmentId, ...fields }) {
+  const access = getAssignmentAccess(await getJobAccessForUpdate(transaction, user, jobId), assignmentId);
   const event = buildEvent(access, user, fields);
   if (await isAlreadyRecorded(transaction.database, access.job, event)) {
     return false;

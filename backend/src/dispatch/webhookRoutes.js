@@ -1,6 +1,6 @@
 import { FeePaymentState } from '@kerbline/domain';
 import { WebhookEventType } from '../gateways/feeGatewayContract.js';
-import { findPayment, updatePayment } from '../payments/paymentRepository.js';
+import { findPayment, reopenRefund } from '../payments/paymentRepository.js';
 import { settlePayment } from './settlePayments.js';
 
 const MAX_WEBHOOK_BYTES = 1024 * 1024;
@@ -9,8 +9,7 @@ const MAX_WEBHOOK_BYTES = 1024 * 1024;
 async function handleWebhookEvent(context, { type, providerIntentId }) {
   const { database, clock } = context;
   if (type === WebhookEventType.REFUND_FAILED) {
-    const changes = { state: FeePaymentState.REFUND_PENDING, nextAttemptAt: clock.now() };
-    await updatePayment(database, { providerIntentId, state: FeePaymentState.REFUNDED }, changes);
+    await reopenRefund(database, providerIntentId, clock.now());
     return;
   }
   const payment = await findPayment(database, { providerIntentId, state: FeePaymentState.PENDING });

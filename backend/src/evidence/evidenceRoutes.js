@@ -14,6 +14,7 @@ const MULTIPART_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fiel
 const uploadSchema = z.object({
   id: idSchema,
   eventId: idSchema,
+  assignmentId: createOptionalSchema(idSchema),
   takenAt: instantSchema,
   lat: createOptionalSchema(createNumericTextSchema(latitudeSchema)),
   lng: createOptionalSchema(createNumericTextSchema(longitudeSchema)),

@@ -48,16 +48,23 @@ export async function writePhoto(storage, storageKey, bytes) {
   await assertAcceptedImage(bytes);
   const fullJpeg = await encodeJpeg(bytes, FULL_EDGE_PIXELS).catch(rejectInvalidPhoto);
   const thumbnailJpeg = await encodeJpeg(fullJpeg, THUMBNAIL_EDGE_PIXELS);
-  await Promise.all([
+  const results = await Promise.allSettled([
     storage.writeFile(getFileKey(storageKey, PhotoSize.FULL), fullJpeg),
     storage.writeFile(getFileKey(storageKey, PhotoSize.THUMBNAIL), thumbnailJpeg),
   ]);
+  const failure = results.find(({ status }) => status === 'rejected');
+  if (failure) {
+    // On a nearly full disk, each retry would otherwise leave another partial photo.
+    await removePhoto(storage, storageKey);
+    throw failure.reason;
+  }
 }
 
 export function readPhoto(storage, storageKey, size) {
   return storage.readFile(getFileKey(storageKey, size));
 }
 
+/** Never rejects, because a failure only leaves an unreferenced file. */
 export async function removePhoto(storage, storageKey) {
-  await Promise.all(Object.values(PhotoSize).map((size) => storage.removePath(getFileKey(storageKey, size))));
+  await Promise.allSettled(Object.values(PhotoSize).map((size) => storage.removePath(getFileKey(storageKey, size))));
 }

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { MAX_PHOTOS_PER_ASSIGNMENT } from '@kerbline/domain';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError, IdConflictError } from '../http/errors.js';
-import { acceptsLateRecords, assertDriverMayReport, getJobAccess, getJobAccessForUpdate } from '../jobs/jobAccess.js';
+import {
+  acceptsLateRecords,
+  assertDriverMayReport,
+  getAssignmentAccess,
+  getJobAccess,
+  getJobAccessForUpdate,
+} from '../jobs/jobAccess.js';
 import { publishDriverActivity } from '../jobs/publishJobChange.js';
 import { countEvidence, findEvidence, insertEvidence } from './evidenceRepository.js';
 import { removePhoto, writePhoto } from './photoFiles.js';
@@ -26,7 +32,8 @@ async function checkIsNewUpload(database, access, upload) {
 /** Repeats the checks under the job's lock. Returns false if a concurrent request stored the same id. */
 function insertIfNew(context, user, evidence) {
   return runTransaction(context, async (transaction) => {
-    const access = await getJobAccessForUpdate(transaction, user, evidence.jobId);
+    const jobAccess = await getJobAccessForUpdate(transaction, user, evidence.jobId);
+    const access = getAssignmentAccess(jobAccess, evidence.assignmentId);
     const isNew = await checkIsNewUpload(transaction.database, access, evidence);
     if (isNew) {
       await insertEvidence(transaction.database, { ...evidence, isLate: acceptsLateRecords(access.assignment) });
@@ -56,7 +63,7 @@ async function storeEvidence(context, user, evidence, bytes) {
 
 /** Returns `{ evidence, isCreated }`. A repeated `fields.id` stores nothing. */
 export async function uploadEvidence(context, user, jobId, { photo, ...fields }) {
-  const access = await getJobAccess(context, user, jobId);
+  const access = getAssignmentAccess(await getJobAccess(context, user, jobId), fields.assignmentId);
   const upload = { ...fields, jobId, uploaderId: user.id };
   let isCreated = false;
   if (await checkIsNewUpload(context.database, access, upload)) {

@@ -53,8 +53,8 @@ async function createCustomer(stripe, driverId) {
   return customer.id;
 }
 
-async function createIntent(stripe, { jobId, driverId, paymentId, amount, currency, customerId }) {
-  const customer = customerId ?? (await createCustomer(stripe, driverId));
+async function createIntent(stripe, charge) {
+  const { jobId, driverId, paymentId, amount, currency, customerId: customer, existingIntentId } = charge;
   const intentParameters = {
     amount,
     currency: currency.toLowerCase(),
@@ -65,7 +65,10 @@ async function createIntent(stripe, { jobId, driverId, paymentId, amount, curren
   };
   const components = { mobile_payment_element: { enabled: true, features: SAVED_CARD_FEATURES } };
   const [intent, session] = await Promise.all([
-    stripe.paymentIntents.create(intentParameters, { idempotencyKey: paymentId }),
+    // An idempotency key expires after 24 h, and a second intent would then replace one that may be charged.
+    existingIntentId
+      ? stripe.paymentIntents.retrieve(existingIntentId)
+      : stripe.paymentIntents.create(intentParameters, { idempotencyKey: paymentId }),
     stripe.customerSessions.create({ customer, components }),
   ]);
   return {
@@ -144,6 +147,7 @@ export function createStripeFeeGateway({ publishableKey, webhookSecret, ...clien
     confirm: (intentId) => retrieveIntent(stripe, intentId),
     cancelIntent: (intentId) => cancelIntent(stripe, intentId),
     refundIntent: (intentId) => refundIntent(stripe, intentId),
+    createCustomer: (driverId) => createCustomer(stripe, driverId),
     deleteCustomer: (customerId) => deleteCustomer(stripe, customerId),
 
     parseWebhook(bytes, headers) {

@@ -2,15 +2,15 @@ export async function insertAssignment(database, assignment) {
   await database.insertInto('assignments').values(assignment).execute();
 }
 
-export async function findLatestAssignment(database, jobId, driverId) {
-  const assignments = await database
+/** Returns the driver's assignments to the job, oldest first. */
+export function listDriverAssignments(database, jobId, driverId) {
+  return database
     .selectFrom('assignments')
     .selectAll()
     .where('jobId', '=', jobId)
     .where('driverId', '=', driverId)
     .orderBy('sequence')
     .execute();
-  return assignments.at(-1) ?? null;
 }
 
 /** Also erases the live location, which nobody may see after the assignment. */

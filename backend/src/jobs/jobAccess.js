@@ -1,6 +1,6 @@
 import { Actor, JobEventType, Role } from '@kerbline/domain';
 import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors.js';
-import { findLatestAssignment } from './assignmentRepository.js';
+import { listDriverAssignments } from './assignmentRepository.js';
 import { findJobForUpdate, findJobWithParties } from './jobRepository.js';
 import { getRelation, Relation } from './visibility.js';
 
@@ -12,15 +12,19 @@ export class JobReleasedError extends ConflictError {
 
 async function resolveAccess({ database, clock }, user, jobId, findJob) {
   const job = await findJob(database, jobId);
-  const assignment = job && user.role === Role.DRIVER ? await findLatestAssignment(database, jobId, user.id) : null;
+  const assignments = job && user.role === Role.DRIVER ? await listDriverAssignments(database, jobId, user.id) : [];
+  const assignment = assignments.at(-1) ?? null;
   const relation = job && getRelation({ job, user, assignment, now: clock.now() });
   if (!relation) {
     throw new NotFoundError('Job', jobId);
   }
-  return { job, relation, assignment };
+  return { job, relation, assignment, assignments };
 }
 
-/** Returns `{ job, relation, assignment }`, with the user's latest assignment or null. A hidden job is not found. */
+/**
+ * Returns `{ job, relation, assignment, assignments }`, where `assignment` is the latest of the user's `assignments`
+ * or null. A hidden job is not found.
+ */
 export function getJobAccess(context, user, jobId) {
   return resolveAccess(context, user, jobId, findJobWithParties);
 }
@@ -28,6 +32,21 @@ export function getJobAccess(context, user, jobId) {
 /** Like getJobAccess, and locks the job. The row lacks the poster's and the driver's details. */
 export function getJobAccessForUpdate(transaction, user, jobId) {
   return resolveAccess(transaction, user, jobId, findJobForUpdate);
+}
+
+/**
+ * Returns the access for an event or photo that names the optional `assignmentId`. One that was queued during an
+ * earlier assignment comes from a former driver, even if the same driver has taken the job again.
+ */
+export function getAssignmentAccess(access, assignmentId) {
+  if (!assignmentId || assignmentId === access.assignment?.id) {
+    return access;
+  }
+  const assignment = access.assignments.find(({ id }) => id === assignmentId);
+  if (!assignment) {
+    throw new NotFoundError('Assignment', assignmentId);
+  }
+  return { ...access, assignment, relation: Relation.FORMER_DRIVER };
 }
 
 export function assertRelation({ job, relation }, ...expectedRelations) {
@@ -47,5 +66,9 @@ export function assertDriverMayReport(access, eventType) {
   const requiresAssignment = [JobEventType.ARRIVING, JobEventType.RELEASED_MANUAL].includes(eventType);
   if (access.relation === Relation.FORMER_DRIVER && (requiresAssignment || !acceptsLateRecords(access.assignment))) {
     throw new JobReleasedError();
+  }
+  // Only the poster's anonymisation clears the name. A later photo or GPS point would never be erased.
+  if (access.job.passengerName === null) {
+    throw new ConflictError('job_unavailable', `Job "${access.job.id}" is anonymised and accepts no late records`);
   }
 }

@@ -72,6 +72,7 @@ const participantJobSchema = publicFieldsSchema.extend({
   passengerName: nullableTextSchema.optional(),
   passengerPhone: nullableTextSchema.optional(),
   offeredDriverName: nullableTextSchema.optional(),
+  assignmentId: z.guid().nullish(),
   previousStatus: z.enum(JobStatus).nullish(),
   problemReasonCode: z.enum(ReasonCode).nullish(),
   mismatchEventType: z.enum(JobEventType).nullish(),

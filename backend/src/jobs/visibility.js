@@ -9,7 +9,14 @@ export const Relation = Object.freeze({
   POOL_DRIVER: 'pool driver',
 });
 
-const PROGRESS_FIELDS = ['previousStatus', 'problemReasonCode', 'mismatchEventType', 'waitingSince', 'termsChangedAt'];
+const PROGRESS_FIELDS = [
+  'assignmentId',
+  'previousStatus',
+  'problemReasonCode',
+  'mismatchEventType',
+  'waitingSince',
+  'termsChangedAt',
+];
 
 function pickFields(job, fields) {
   const view = {};

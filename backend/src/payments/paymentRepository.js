@@ -1,3 +1,5 @@
+import { FeePaymentState } from '@kerbline/domain';
+
 function selectPayment(database, criteria) {
   return database
     .selectFrom('feePayments')
@@ -26,4 +28,18 @@ export async function updatePayment(database, criteria, changes) {
     .where((builder) => builder.and(criteria))
     .executeTakeFirst();
   return numUpdatedRows > 0n;
+}
+
+/** Makes a refund due again. Incrementing `attemptCount` invalidates the result of an attempt that is in progress. */
+export async function reopenRefund(database, providerIntentId, now) {
+  await database
+    .updateTable('feePayments')
+    .set((builder) => ({
+      state: FeePaymentState.REFUND_PENDING,
+      nextAttemptAt: now,
+      attemptCount: builder('attemptCount', '+', 1),
+    }))
+    .where('providerIntentId', '=', providerIntentId)
+    .where('state', 'in', [FeePaymentState.REFUND_PENDING, FeePaymentState.REFUNDED])
+    .execute();
 }

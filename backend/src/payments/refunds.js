@@ -2,11 +2,12 @@ import { FeeOutcome, FeePaymentState } from '@kerbline/domain';
 import { findPayment, updatePayment } from './paymentRepository.js';
 
 /** A failure leaves the payment in `refund_pending`, which the monitor retries. */
-export async function attemptRefund({ database, gateways, logger }, { id, providerIntentId }) {
+export async function attemptRefund({ database, gateways, logger }, { id, providerIntentId, attemptCount }) {
   try {
     const { isComplete } = await gateways.fee.refundIntent(providerIntentId);
     if (isComplete) {
-      await updatePayment(database, { id }, { state: FeePaymentState.REFUNDED, nextAttemptAt: null });
+      // A higher attemptCount means that the refund has failed since, or that a later attempt decides.
+      await updatePayment(database, { id, attemptCount }, { state: FeePaymentState.REFUNDED, nextAttemptAt: null });
     }
   } catch (error) {
     logger.warn({ err: error, paymentId: id }, 'Refund failed');
@@ -18,7 +19,7 @@ export async function requestRefund({ database, now, afterCommit }, payment) {
   const changes = { state: FeePaymentState.REFUND_PENDING, adjustedAt: now, nextAttemptAt: now, attemptCount: 0 };
   await updatePayment(database, { id: payment.id }, changes);
   afterCommit((context) =>
-    context.backgroundTasks.schedule(`refund ${payment.id}`, () => attemptRefund(context, payment)),
+    context.backgroundTasks.schedule(`refund ${payment.id}`, () => attemptRefund(context, { ...payment, ...changes })),
   );
 }
 

@@ -60,6 +60,7 @@ function hasRequiredReason({ type, reason, reasonCode }) {
 export const jobEventSchema = z
   .object({
     id: idSchema,
+    assignmentId: idSchema.nullish(),
     type: z.enum(CLIENT_EVENT_TYPES),
     at: instantSchema,
     lat: latitudeSchema.nullish(),

@@ -16,9 +16,10 @@ function canAppendEvent(job, { eventType, payload }) {
 /** Appends `eventItem` after its draft photos, which become pending in the same write. */
 function appendEvent(items, eventItem) {
   const isOwnPhoto = (item) => isDraftPhoto(item, eventItem.job.id, eventItem.eventType);
+  const eventFields = { eventId: eventItem.id, assignmentId: eventItem.payload.assignmentId };
   const photoItems = items
     .filter(isOwnPhoto)
-    .map((item) => ({ ...item, state: ItemState.PENDING, payload: { ...item.payload, eventId: eventItem.id } }));
+    .map((item) => ({ ...item, state: ItemState.PENDING, payload: { ...item.payload, ...eventFields } }));
   return [...items.filter((item) => !isOwnPhoto(item)), ...photoItems, eventItem];
 }
 
@@ -59,7 +60,7 @@ export function createOfflineQueue({ session, adapters: { photoStore, location }
       state: ItemState.PENDING,
       eventType: type,
       job: summarizeJob(job),
-      payload: { at: getServerNow().toISOString(), reason, reasonCode },
+      payload: { at: getServerNow().toISOString(), assignmentId: job.assignmentId, reason, reasonCode },
     };
     attachPosition(item.id);
     await storage.updateItems((items) =>

@@ -4,9 +4,9 @@ import { apiClient } from './apiClient';
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** `photo` is a FormData file part. The backend reads the text fields first, so it is appended last. */
-export function uploadEvidence(jobId, { id, eventId, takenAt, lat, lng, photo }, requestOptions) {
+export function uploadEvidence(jobId, { id, eventId, assignmentId, takenAt, lat, lng, photo }, requestOptions) {
   const formData = new FormData();
-  for (const [name, value] of Object.entries({ id, eventId, takenAt, lat, lng })) {
+  for (const [name, value] of Object.entries({ id, eventId, assignmentId, takenAt, lat, lng })) {
     if (value !== undefined && value !== null) {
       formData.append(name, String(value));
     }

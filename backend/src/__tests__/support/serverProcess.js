@@ -56,14 +56,15 @@ export async function startServerProcess(t, moduleUrl, env) {
   const origin = await serverProcess.waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
 
   async function sendRequest(method, path, { user, body, headers } = {}) {
+    const isMultipart = body instanceof FormData;
     const response = await fetch(origin + path, {
       method,
       headers: {
-        'content-type': 'application/json',
+        ...(!isMultipart && { 'content-type': 'application/json' }),
         ...(user && { authorization: `Bearer ${user.token}` }),
         ...headers,
       },
-      body: typeof body === 'string' ? body : JSON.stringify(body),
+      body: isMultipart || typeof body === 'string' ? body : JSON.stringify(body),
     });
     return { status: response.status, body: await response.json().catch(() => null) };
   }

@@ -87,8 +87,17 @@ export async function startStripeStub(t) {
       cardNumber === ACCEPTED_CARD_NUMBER
         ? { status: 'succeeded', last_payment_error: null }
         : { last_payment_error: { code: 'card_declined' } };
-    Object.assign(state.intents.get(intentId), outcome);
+    const intent = state.intents.get(intentId);
+    if (intent.status === 'requires_payment_method') {
+      Object.assign(intent, outcome);
+    }
   }
 
-  return { ...server, state, submitCard, createRefund };
+  return {
+    ...server,
+    state,
+    submitCard,
+    createRefund,
+    expireIdempotencyKey: (key) => resultsByIdempotencyKey.delete(key),
+  };
 }

@@ -77,6 +77,17 @@ export function createTestContext(config = {}) {
   return context;
 }
 
+/** Starts another instance on the database of `context` until the test `t` ends. It must log no error either. */
+export async function startExtraInstance(t, context, overrides) {
+  const instance = await startInstance({ ...context, ...overrides });
+  const errorLog = t.mock.method(instance.logger, 'error').mock;
+  t.after(async () => {
+    await instance.app.close();
+    assert.equal(errorLog.callCount(), 0, 'The extra instance logged an error');
+  });
+  return instance;
+}
+
 export function assertError(response, expectedStatus, expectedCode) {
   assert.deepEqual([response.status, response.body.code], [expectedStatus, expectedCode]);
 }

@@ -16,7 +16,9 @@ import {
   getTimeBeforePickup,
   postJob,
   reportStage,
+  sendEvent,
   sendLocation,
+  uploadPhoto,
 } from '../../__tests__/support/jobBuilders.js';
 import { savePayoutAccount, settleAllPayouts } from '../../__tests__/support/payoutBuilders.js';
 import { assertError, createTestContext, listRows, START_TIME } from '../../__tests__/support/testContext.js';
@@ -222,4 +224,15 @@ test('lets the email of a deleted user register again', async () => {
   });
 
   assert.equal(response.status, 201);
+});
+
+test('stores no late photo or GPS point for the job of an anonymised poster', async () => {
+  const { job, poster, driver } = await createTransfer(context, 'en_route');
+  await sendEvent(context, poster, job, { type: 'cancelled' });
+  await deleteUser(poster);
+
+  await uploadPhoto(context, driver, job, DRIVER_POSITION);
+  await sendEvent(context, driver, job, { type: 'picked_up', ...DRIVER_POSITION });
+
+  assert.deepEqual(await findRemainingData([String(DRIVER_POSITION.lat)]), []);
 });

@@ -9,46 +9,65 @@ import {
   PICKUP_AT,
   sendEvent,
 } from '../../__tests__/support/jobBuilders.js';
-import { buildWebhookRequest, startStripeStub, STRIPE_KEYS } from '../../__tests__/support/stripeStub.js';
-import { assertError, createTestContext, START_TIME, startInstance } from '../../__tests__/support/testContext.js';
-import { createStripeFeeGateway } from '../../gateways/stripeFeeGateway.js';
+import { createStubbedFeeGateway, sendWebhook } from '../../__tests__/support/stripeClient.js';
+import { buildWebhookRequest, startStripeStub } from '../../__tests__/support/stripeStub.js';
+import { assertError, createTestContext, START_TIME, startExtraInstance } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();
 
 async function startStripeInstance(t) {
   const stripe = await startStripeStub(t);
-  const fee = { ...createStripeFeeGateway({ ...STRIPE_KEYS, apiUrl: stripe.url }), submitCard: stripe.submitCard };
-  const instance = await startInstance({ ...context, gatewayOverrides: { fee } });
-  t.after(() => instance.app.close());
-  const sendWebhook = (...webhook) => instance.sendRequest('POST', '/webhooks/stripe', buildWebhookRequest(...webhook));
-  return { instance, stripe, sendWebhook };
+  const instance = await startExtraInstance(t, context, { gatewayOverrides: { fee: createStubbedFeeGateway(stripe) } });
+  return { instance, stripe };
+}
+
+/** Calls `interfere` after Stripe has handled the next call of a gateway method, before the backend has its result. */
+function interceptNextResult(t, { gateways }, methodName, interfere) {
+  const originalMethod = gateways.fee[methodName];
+  async function callAndInterfere(...methodArguments) {
+    const result = await originalMethod(...methodArguments);
+    await interfere();
+    return result;
+  }
+  t.mock.method(gateways.fee, methodName, callAndInterfere, { times: 1 });
+}
+
+function listRefundStatuses(stripe) {
+  return [...stripe.state.refunds.values()].map(({ status }) => status);
+}
+
+/** Uses `inject`, because `sendRequest` would wait for a refund that is in progress. */
+async function failRefund({ app }, stripe) {
+  const [refund] = stripe.state.refunds.values();
+  refund.status = 'failed';
+  await app.inject({ method: 'POST', url: '/webhooks/stripe', ...buildWebhookRequest('refund.failed', refund) });
 }
 
 test('assigns the job once for a repeated webhook', async (t) => {
-  const { instance, sendWebhook } = await startStripeInstance(t);
+  const { instance } = await startStripeInstance(t);
   const { job, driver } = await createTransfer(instance, 'open');
   const { providerIntentId } = await payFee(instance, driver, job);
 
-  await sendWebhook('payment_intent.succeeded', { id: providerIntentId });
-  await sendWebhook('payment_intent.succeeded', { id: providerIntentId });
+  await sendWebhook(instance, 'payment_intent.succeeded', { id: providerIntentId });
+  await sendWebhook(instance, 'payment_intent.succeeded', { id: providerIntentId });
 
   assert.partialDeepStrictEqual(await fetchJob(instance, driver, job), { driverId: driver.id, version: 2 });
 });
 
 test('does not assign the job for a webhook about an unpaid intent', async (t) => {
-  const { instance, sendWebhook } = await startStripeInstance(t);
+  const { instance } = await startStripeInstance(t);
   const { job, driver } = await createTransfer(instance, 'open');
   const { body: payment } = await createPayment(instance, driver, job);
 
-  await sendWebhook('payment_intent.succeeded', { id: payment.providerIntentId });
+  await sendWebhook(instance, 'payment_intent.succeeded', { id: payment.providerIntentId });
 
   assert.equal((await fetchJob(instance, driver, job)).status, 'open');
 });
 
 test('acknowledges a webhook about an unknown intent', async (t) => {
-  const { sendWebhook } = await startStripeInstance(t);
+  const { instance } = await startStripeInstance(t);
 
-  assert.equal((await sendWebhook('payment_intent.succeeded', { id: 'pi_unknown' })).status, 200);
+  assert.equal((await sendWebhook(instance, 'payment_intent.succeeded', { id: 'pi_unknown' })).status, 200);
 });
 
 test('rejects a webhook without a signature', async (t) => {
@@ -58,19 +77,48 @@ test('rejects a webhook without a signature', async (t) => {
 });
 
 test('refunds again when a completed refund fails later', async (t) => {
-  const { instance, stripe, sendWebhook } = await startStripeInstance(t);
+  const { instance, stripe } = await startStripeInstance(t);
   const { job, poster } = await createTransfer(instance, 'taken');
   await sendEvent(instance, poster, job, { type: 'cancelled' });
-  const [refund] = stripe.state.refunds.values();
-  refund.status = 'failed';
 
-  await sendWebhook('refund.failed', refund);
+  await failRefund(instance, stripe);
   await instance.runMonitorAt(START_TIME);
 
-  assert.deepEqual(
-    [...stripe.state.refunds.values()].map(({ status }) => status),
-    ['failed', 'succeeded'],
-  );
+  assert.deepEqual(listRefundStatuses(stripe), ['failed', 'succeeded']);
+});
+
+test('refunds again when a refund fails before its success is stored', async (t) => {
+  const { instance, stripe } = await startStripeInstance(t);
+  const { job, poster } = await createTransfer(instance, 'taken');
+  interceptNextResult(t, instance, 'refundIntent', () => failRefund(instance, stripe));
+
+  await sendEvent(instance, poster, job, { type: 'cancelled' });
+  await instance.runMonitorAt(START_TIME);
+
+  assert.deepEqual(listRefundStatuses(stripe), ['failed', 'succeeded']);
+});
+
+test("keeps a pending payment's intent after its idempotency key has expired", async (t) => {
+  const { instance, stripe } = await startStripeInstance(t);
+  const { job, driver } = await createTransfer(instance, 'open');
+  const payment = await payFee(instance, driver, job);
+  stripe.expireIdempotencyKey(payment.id);
+
+  const { body } = await createPayment(instance, driver, job);
+
+  assert.equal(body.providerIntentId, payment.providerIntentId);
+});
+
+test("repeats a lost intent request unchanged after the customer's idempotency key has expired", async (t) => {
+  const { instance, stripe } = await startStripeInstance(t);
+  const { job, driver } = await createTransfer(instance, 'open');
+  interceptNextResult(t, instance, 'createIntent', () => Promise.reject(new Error('Timed out')));
+  await createPayment(instance, driver, job);
+  stripe.expireIdempotencyKey(`customer-${driver.id}`);
+
+  const { status } = await createPayment(instance, driver, job);
+
+  assert.deepEqual([status, stripe.state.intents.size], [200, 1]);
 });
 
 test('requests one customer for all payments of a driver', async (t) => {

@@ -9,7 +9,7 @@ import { startHttpStub } from '../../__tests__/support/loopbackServers.js';
 import { buildWebhookRequest, startStripeStub, STRIPE_KEYS } from '../../__tests__/support/stripeStub.js';
 import { createStripeFeeGateway } from '../stripeFeeGateway.js';
 
-const CHARGE = { paymentId: 'payment-1', amount: 1500, currency: 'EUR', customerId: null };
+const CHARGE = { paymentId: 'payment-1', amount: 1500, currency: 'EUR', customerId: 'cus_1' };
 
 function setUpFake() {
   const gateway = createFakeFeeGateway();
@@ -93,7 +93,7 @@ describe('Stripe', () => {
   test("reuses a driver's customer, and returns what the card sheet needs for saved cards", async (t) => {
     const { gateway, stub } = await setUpStripe(t);
 
-    const intent = await gateway.createIntent('job-1', 'driver-1', { ...CHARGE, customerId: 'cus_1' });
+    const intent = await gateway.createIntent('job-1', 'driver-1', CHARGE);
 
     const expectedFields = {
       publishableKey: 'pk_test_stub',
@@ -127,8 +127,8 @@ describe('Stripe', () => {
   });
 
   test('deletes a customer idempotently', async (t) => {
-    const { gateway, stub } = await addIntent(await setUpStripe(t));
-    const [customerId] = stub.state.customers.keys();
+    const { gateway, stub } = await setUpStripe(t);
+    const customerId = await gateway.createCustomer('driver-1');
 
     await gateway.deleteCustomer(customerId);
     await gateway.deleteCustomer(customerId);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MS_PER_SECOND } from '@kerbline/domain';
 import { createTransfer, fetchJob, getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
-import { startTcpProxy } from '../../__tests__/support/loopbackServers.js';
+import { startTcpProxy } from '../../__tests__/support/tcpProxy.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 import { connectDatabase } from '../../database/connection.js';
 import { startMonitor } from '../startMonitor.js';

@@ -35,7 +35,9 @@ function addEvent(job, body) {
 }
 
 function addPhoto(job, formData) {
-  const photo = { id: formData.get('id'), eventId: formData.get('eventId'), takenAt: formData.get('takenAt') };
+  const photo = Object.fromEntries(
+    ['id', 'eventId', 'assignmentId', 'takenAt'].map((name) => [name, formData.get(name)]),
+  );
   return job.evidence.some(({ id }) => id === photo.id) ? job : { ...job, evidence: [...job.evidence, photo] };
 }
 

@@ -105,3 +105,13 @@ test('rejects a photo whose file is gone', async () => {
 
   expect(queue.itemsStore.getValue().map(({ errorCode }) => errorCode)).toEqual(['photo_missing', 'evidence_required']);
 });
+
+test('names the assignment in a photo and in its event', async () => {
+  const assignedJob = { ...job, assignmentId: 'first-assignment' };
+  const { queue, backend } = await createQueueContext(assignedJob);
+
+  await recordDropoff(queue, assignedJob);
+
+  const expectedRecords = [{ assignmentId: 'first-assignment' }];
+  expect(backend.getJob(job.id)).toMatchObject({ evidence: expectedRecords, events: expectedRecords });
+});
