@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMinutes, groupBy } from '@kerbline/domain';
+import * as fc from 'fast-check';
+import { assertSettledInvariants } from './faults/invariants.js';
+import { COMMANDS } from './faults/model/commands.js';
+import { DRIVER_COUNT, readModel } from './faults/model/defineCommand.js';
+import { FAULT_SEED, MODEL_COMMAND_COUNT, RAISED_REQUEST_LIMITS } from './faults/settings.js';
+import { resetSystem, trackRequests } from './faults/systemState.js';
+import { registerAgency, registerDriver, updateProfile } from './support/accountBuilders.js';
+import { createStubbedFeeGateway } from './support/stripeClient.js';
+import { startStripeStub } from './support/stripeStub.js';
+import { createTestContext, START_TIME, startExtraInstance } from './support/testContext.js';
+
+const MAX_SEQUENCE_LENGTH = 250;
+
+const context = createTestContext();
+
+async function startSystem(t) {
+  const stripe = await startStripeStub(t);
+  const instance = await startExtraInstance(t, context, {
+    config: { requestLimits: RAISED_REQUEST_LIMITS },
+    gatewayOverrides: { fee: createStubbedFeeGateway(stripe) },
+  });
+  const agencies = await Promise.all([registerAgency(instance), registerAgency(instance)]);
+  const drivers = await Promise.all(Array.from({ length: DRIVER_COUNT }, () => registerDriver(instance)));
+  await updateProfile(instance, drivers[1], { whatsappOptIn: true });
+  const acknowledgedWrites = [];
+  return {
+    ...instance,
+    sendRequest: trackRequests(instance.sendRequest, acknowledgedWrites),
+    stripe,
+    acknowledgedWrites,
+    drivers,
+    posters: [...agencies, drivers[0]],
+    users: [...agencies, ...drivers],
+    outcomes: [],
+  };
+}
+
+async function runSequence(system, commands) {
+  await resetSystem(system);
+  system.clock.setTime(START_TIME);
+
+  await fc.asyncModelRun(async () => ({ model: await readModel(system), real: system }), commands);
+
+  await system.runMonitorAt(addMinutes(system.clock.now(), 5));
+  assertSettledInvariants(await readModel(system));
+}
+
+test('follows the reference rules and keeps the invariants for random commands', async (t) => {
+  const system = await startSystem(t);
+  const sequences = fc.commands(COMMANDS, { maxCommands: MAX_SEQUENCE_LENGTH, size: 'max' });
+  const property = fc.asyncProperty(sequences, (commands) => runSequence(system, commands));
+
+  // Each sequence has its own seed, so that FAULT_SEED replays it. Races make shrinking unreliable.
+  for (let seed = FAULT_SEED; system.outcomes.length < MODEL_COMMAND_COUNT; seed += 1) {
+    await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true });
+  }
+
+  for (const [name, outcomes] of [...groupBy(system.outcomes, (outcome) => outcome.name)].sort()) {
+    t.diagnostic(`${name}: ${outcomes.filter(({ hasSucceeded }) => hasSucceeded).length} of ${outcomes.length}`);
+  }
+  assert.partialDeepStrictEqual(system.outcomes, [{ name: 'driver dropped_off', hasSucceeded: true }]);
+});
