@@ -2,7 +2,7 @@ import { getAirports } from './airports.js';
 import { memoize } from './memoize.js';
 import { createSearchIndex } from './searchIndex.js';
 import { toSearchText } from './searchTerms.js';
-import { getTowns, getTownSpatialIndex } from './towns.js';
+import { getTowns, getTownSpatialIndex, listTownNames } from './towns.js';
 
 const AIRPORT_KEYWORDS =
   'international airport terminal arrivals departures havalimanı havaalanı aeroporto aeropuerto flughafen';
@@ -33,7 +33,7 @@ function* generateDocuments() {
     keywordTextsByCountry[town.locality] ??= toSearchText(town.locality);
     yield {
       place: town,
-      names: [town.name, ...town.aliases],
+      names: listTownNames(town),
       keywordText: keywordTextsByCountry[town.locality],
       isProminent: town.isCapital || town.population >= MIN_PROMINENT_POPULATION,
     };

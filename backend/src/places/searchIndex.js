@@ -33,6 +33,10 @@ function getRequiredTerms(terms) {
   return (words.length > 0 ? words : terms).slice(0, MAX_TERM_COUNT);
 }
 
+function countTypos(text, terms) {
+  return terms.reduce((typoCount, term) => (text.includes(term) ? typoCount : typoCount + 1), 0);
+}
+
 /**
  * Indexes `documents`, an iterable of `{ place, names, keywordText, isProminent }`. `names` starts with the main name,
  * and `keywordText` comes from toSearchText.
@@ -40,7 +44,9 @@ function getRequiredTerms(terms) {
  * A search scans the prominent places, and the names that have a word with the query's first letter.
  */
 export function createSearchIndex(documents) {
-  const entries = [];
+  // Each name has one element in each of these arrays, which take less memory than an object per name.
+  const places = [];
+  const nameLengths = [];
   const texts = [];
   const prominentIndexes = [];
   const indexesByInitial = new Map();
@@ -62,9 +68,10 @@ export function createSearchIndex(documents) {
       const isAlias = indexedNames.size > 0;
       const initials = new Set(terms.map(getInitial));
       const buckets = isProminent && !isAlias ? [prominentIndexes] : [...initials].map(getBucket);
-      buckets.forEach((bucket) => bucket.push(entries.length));
+      buckets.forEach((bucket) => bucket.push(texts.length));
       indexedNames.add(nameText);
-      entries.push({ place, nameLength: nameText.length, isAlias });
+      places.push(place);
+      nameLengths.push(nameText.length);
       texts.push([nameText, keywordText].join(''));
     }
   }
@@ -81,12 +88,14 @@ export function createSearchIndex(documents) {
       for (const term of requiredTerms) {
         indexes = fuzzyMatcher.filter(texts, term, indexes);
       }
-      return indexes.flatMap((index) => {
-        const { place, nameLength, isAlias } = entries[index];
-        const typoCount = requiredTerms.filter((term) => !texts[index].includes(term)).length;
-        const nameText = texts[index].slice(0, nameLength);
-        return typoCount > 1 ? [] : { place, nameText, isAlias, hasTypo: typoCount === 1 };
-      });
+      return indexes
+        .filter((index) => countTypos(texts[index], requiredTerms) <= 1)
+        .map((index) => ({
+          place: places[index],
+          nameText: texts[index].slice(0, nameLengths[index]),
+          isAlias: index > 0 && places[index - 1] === places[index],
+          hasTypo: countTypos(texts[index], requiredTerms) > 0,
+        }));
     },
   };
 }
