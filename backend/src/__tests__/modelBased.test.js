@@ -53,7 +53,7 @@ test('follows the reference rules and keeps the invariants for random commands',
   const sequences = fc.commands(COMMANDS, { maxCommands: MAX_SEQUENCE_LENGTH, size: 'max' });
   const property = fc.asyncProperty(sequences, (commands) => runSequence(system, commands));
 
-  // Each sequence has its own seed, so that FAULT_SEED replays it. Races make shrinking unreliable.
+  // Each sequence has its own seed, so that FAULT_SEED repeats it. A race's winner varies, so shrinking is off.
   for (let seed = FAULT_SEED; system.outcomes.length < MODEL_COMMAND_COUNT; seed += 1) {
     await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true });
   }

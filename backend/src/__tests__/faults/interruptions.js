@@ -9,7 +9,7 @@ import { registerAgency, registerDriver } from '../support/accountBuilders.js';
 import { START_TIME } from '../support/testContext.js';
 import { assertSettledInvariants } from './invariants.js';
 import { FAULT_SEED } from './settings.js';
-import { readSystemState, resetSystem } from './systemState.js';
+import { readSystemState, resetSystem, waitForRowLocks } from './systemState.js';
 
 export async function registerWorkloadUsers(system) {
   await system.runMonitorAt(START_TIME);
@@ -67,6 +67,7 @@ async function assertPhotosDecode({ directory }, { evidence }) {
 
 /** Asserts that one monitor run restores the invariants, and that the client's retry then completes the workload. */
 export async function assertRecovery(system, workload) {
+  await waitForRowLocks(system);
   await system.runMonitorAt(addMinutes(system.clock.now(), 5));
   assertSettledInvariants(await readSystemState(system));
 

@@ -39,6 +39,13 @@ export async function readSystemState(system) {
   };
 }
 
+/** The database rolls back a dropped connection asynchronously, and until then the monitor would skip its rows. */
+export async function waitForRowLocks({ database }) {
+  for (const table of JOB_TABLES) {
+    await database.selectFrom(table).selectAll().forUpdate().execute();
+  }
+}
+
 export async function deleteJobRows(database) {
   for (const table of ['jobRoutes', ...JOB_TABLES]) {
     await database.deleteFrom(table).execute();

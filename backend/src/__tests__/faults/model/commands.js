@@ -12,10 +12,12 @@ import {
   raceCancellationCommand,
   raceDriversCommand,
   raceJobsCommand,
+  repeatConfirmationCommand,
   resumePaymentCommand,
   retakeCommand,
   takeCommand,
 } from './paymentCommands.js';
+import { raceMonitorCommand, raceReleaseCommand } from './releaseRaceCommands.js';
 
 // Jobs must be posted and taken more often than they are cancelled, or few would reach a late stage.
 const WEIGHTED_COMMANDS = [
@@ -28,8 +30,11 @@ const WEIGHTED_COMMANDS = [
   [2, raceDriversCommand],
   [3, raceJobsCommand],
   [1, raceCancellationCommand],
+  [1, raceMonitorCommand],
+  [1, raceReleaseCommand],
   [3, abandonPaymentCommand],
   [2, resumePaymentCommand],
+  [1, repeatConfirmationCommand],
   [1, failRefundCommand],
   [3, defineEventCommand('driver', 'arriving')],
   [3, defineEventCommand('driver', 'en_route')],

@@ -9,14 +9,16 @@ const AUTOMATIC_RELEASE = { actor: 'monitor', type: 'released_auto' };
 
 export const postCommand = defineCommand('post', {
   parameters: {
+    // Jobs are read in the order of their ids, so a random id would change the targets of later commands.
+    id: fc.uuid({ version: 4 }),
     posterIndex: fc.nat(2),
     leadMinutes: fc.constantFrom(119, 120, 150, 180, 240, 300, 420, 1500),
     fee: fc.constantFrom(0, 900, 1500, 2500),
     paymentMethod: fc.constantFrom('card', 'cash'),
   },
-  execute(system, { posterIndex, leadMinutes, fee, paymentMethod }) {
+  execute(system, { posterIndex, leadMinutes, id, fee, paymentMethod }) {
     const pickupAt = addMinutes(system.clock.now(), leadMinutes);
-    return postJob(system, system.posters[posterIndex], { pickupAt, fee, paymentMethod });
+    return postJob(system, system.posters[posterIndex], { id, pickupAt, fee, paymentMethod });
   },
   verify({ result }, { leadMinutes }) {
     assert.equal(result.status, leadMinutes >= 120 ? 201 : 400);

@@ -138,20 +138,29 @@ export const abandonPaymentCommand = defineCommand('pay without confirming', {
   },
 });
 
-export const resumePaymentCommand = defineCommand('pay and confirm an earlier payment', {
-  listTargets: ({ feePayments }) => feePayments,
-  execute(system, { target: payment }) {
-    submitCard(system, payment, ACCEPTED_CARD_NUMBER);
-    return confirmWithWebhook(system, payment);
-  },
-  verify({ before, result: isAssigned }, { target: payment }) {
-    const job = findById(before.jobs, payment.jobId);
-    const isCurrent = payment.state === 'pending' && payment.jobVersion === job.version;
-    const isAllowed = isCurrent && isTakeAllowed(job, payment.driverId, before);
-    assert.equal(isAssigned, isAllowed || payment.assignmentId !== null);
-    return isAssigned;
-  },
-});
+/** Lists the payments in the order of their creation, which their random ids do not give. */
+function listPayments({ acknowledgedWrites, feePayments }) {
+  return acknowledgedWrites.filter(({ table }) => table === 'feePayments').map(({ id }) => findById(feePayments, id));
+}
+
+function defineConfirmationCommand(name, { isPending }) {
+  return defineCommand(name, {
+    listTargets: (model) => listPayments(model).filter(({ state }) => (state === 'pending') === isPending),
+    execute(system, { target: payment }) {
+      submitCard(system, payment, ACCEPTED_CARD_NUMBER);
+      return confirmWithWebhook(system, payment);
+    },
+    verify({ before, result: isAssigned }, { target: payment }) {
+      const job = findById(before.jobs, payment.jobId);
+      const isAllowed = payment.jobVersion === job.version && isTakeAllowed(job, payment.driverId, before);
+      assert.equal(isAssigned, isPending ? isAllowed : payment.assignmentId !== null);
+      return isAssigned;
+    },
+  });
+}
+
+export const resumePaymentCommand = defineConfirmationCommand('confirm an abandoned payment', { isPending: true });
+export const repeatConfirmationCommand = defineConfirmationCommand('confirm a settled payment', { isPending: false });
 
 /** After three failed refunds of a charge, the operator repays the driver another way. */
 function listRetriedRefunds({ refunds }) {
