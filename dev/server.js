@@ -40,7 +40,7 @@ const config = {
 const app = await buildApp({
   config,
   database,
-  clock: createAdjustableClock(),
+  clock: createAdjustableClock({ startTime: process.env.CLOCK_START_TIME || Date.now() }),
   gateways: {
     ...createFakeGateways(),
     evidenceStorage: createFileStorage(path.join(os.tmpdir(), 'kerbline-evidence', new URL(databaseUrl).pathname)),

@@ -1,4 +1,5 @@
 import { API_URL } from './devApi';
+import { installNativeTextLayout } from './nativeTextLayout';
 import { installOfflineSwitch } from './offlineSwitch';
 
 const STORAGE_KEY = 'phoneSettings';
@@ -7,13 +8,15 @@ const DEFAULT_SETTINGS = {
   isOffline: false,
   permissions: { location: 'granted', camera: 'granted', notifications: 'granted' },
   position: null,
+  fontScale: 1,
 };
 
 /** The switches of the fake phone. Like a real phone's settings they outlast a restart, here a reload of the tab. */
 export function createPhoneSettings({ network, location, camera, localNotifications }) {
   const adaptersByPermission = { location, camera, notifications: localNotifications };
   const setIsOffline = installOfflineSwitch(API_URL);
-  let settings = JSON.parse(window.sessionStorage.getItem(STORAGE_KEY)) ?? DEFAULT_SETTINGS;
+  const applyFontScale = installNativeTextLayout();
+  let settings = { ...DEFAULT_SETTINGS, ...JSON.parse(window.sessionStorage.getItem(STORAGE_KEY)) };
 
   function saveSettings(changes) {
     settings = { ...settings, ...changes };
@@ -38,11 +41,17 @@ export function createPhoneSettings({ network, location, camera, localNotificati
     return location.setPosition(position);
   }
 
+  function setFontScale(fontScale) {
+    saveSettings({ fontScale });
+    applyFontScale(fontScale);
+  }
+
   setOffline(settings.isOffline);
+  setFontScale(settings.fontScale);
   Object.entries(settings.permissions).forEach(([name, status]) => setPermission(name, status));
   if (settings.position) {
     setPosition(settings.position);
   }
 
-  return { getSettings: () => settings, setOffline, setPermission, setPosition };
+  return { getSettings: () => settings, setOffline, setPermission, setPosition, setFontScale };
 }

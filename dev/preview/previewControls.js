@@ -1,5 +1,6 @@
 import { addMinutes } from '@kerbline/domain';
 import { buildRouteLine } from '@kerbline/frontend/src/components/map';
+import { saveLanguagePreference } from '@kerbline/frontend/src/hooks/useLanguage';
 import { fetchJob } from '@kerbline/frontend/src/services/jobApi';
 import { synchronizeClock } from '@kerbline/frontend/src/services/serverClock';
 import { createDemoSession, fetchBackendState, setBackendClock } from './devApi';
@@ -9,10 +10,11 @@ import { createPhoneSettings } from './phoneSettings';
 export function createPreviewControls(adapters, restartApp) {
   const phoneSettings = createPhoneSettings(adapters);
 
-  async function signIn(email) {
-    await adapters.tokenStore.writeSession(await createDemoSession(email));
+  /** Starts the app at `path` without a page load. `session` is `{ token, userId }`, or null to start signed out. */
+  async function startApp(session, path = '/') {
+    await adapters.tokenStore.writeSession(session);
     await adapters.localNotifications.cancelAll();
-    window.history.replaceState(null, '', '/');
+    window.history.replaceState(null, '', path);
     restartApp();
   }
 
@@ -34,7 +36,9 @@ export function createPreviewControls(adapters, restartApp) {
 
   return {
     ...phoneSettings,
-    signIn,
+    startApp,
+    signIn: async (email) => startApp(await createDemoSession(email)),
+    setLanguage: saveLanguagePreference,
     setClock,
     advanceClock,
     moveAlongRoute,

@@ -48,7 +48,7 @@ describe('2. after a driver pays the fee with a test card', () => {
   test("the agency sees the driver's name", async () => {
     await launchApp(context, { user: context.agency });
 
-    await pressControl('tab', 'Assigned, 1');
+    await pressControl('tab', '1 Assigned');
 
     expect(await screen.findByText('Luke Borg')).toBeOnTheScreen();
   });

@@ -35,9 +35,14 @@ export function createBackendClient(apiUrl) {
     return { ...user, token };
   }
 
-  async function registerDriver(overrides) {
+  async function signIn(email, password) {
+    const { user, token } = await sendRequest('POST', '/auth/login', { body: { email, password } });
+    return { ...user, token };
+  }
+
+  async function registerDriver({ vehicle, ...overrides } = {}) {
     const driver = await registerUser(overrides);
-    await sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle() });
+    await sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle(vehicle) });
     return driver;
   }
 
@@ -58,6 +63,8 @@ export function createBackendClient(apiUrl) {
   return {
     apiUrl,
     sendRequest,
+    signIn,
+    registerUser,
     registerDriver,
     takeJob,
     registerAgency: (overrides) =>

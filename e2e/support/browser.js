@@ -3,7 +3,7 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-const REFERENCE_VIEWPORT = { width: 390, height: 844 };
+export const REFERENCE_VIEWPORT = { width: 390, height: 844 };
 const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 
@@ -25,7 +25,14 @@ export function launchBrowser() {
   });
 }
 
-/** Returns a page with a phone's viewport and safe areas. `page.consoleProblems` collects its warnings and errors. */
+export function getSafeAreaInsets(viewport) {
+  return viewport.height < REFERENCE_VIEWPORT.height ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
+}
+
+/**
+ * Returns a page with a phone's viewport and safe areas. `page.consoleProblems` collects its warnings and errors, and
+ * `page.pendingRequests` holds the requests that have not ended.
+ */
 export async function openPhonePage(browser, { viewport = REFERENCE_VIEWPORT, ...contextOptions } = {}) {
   const context = await browser.newContext({
     viewport,
@@ -35,9 +42,13 @@ export async function openPhonePage(browser, { viewport = REFERENCE_VIEWPORT, ..
     ...contextOptions,
   });
   const page = await context.newPage();
-  const devtoolsSession = await context.newCDPSession(page);
-  const insets = viewport.height < REFERENCE_VIEWPORT.height ? SMALL_PHONE_INSETS : NOTCHED_PHONE_INSETS;
-  await devtoolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  page.devtoolsSession = await context.newCDPSession(page);
+  await page.devtoolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: getSafeAreaInsets(viewport) });
+
+  page.pendingRequests = new Set();
+  page.on('request', (request) => page.pendingRequests.add(request));
+  page.on('requestfinished', (request) => page.pendingRequests.delete(request));
+  page.on('requestfailed', (request) => page.pendingRequests.delete(request));
 
   page.consoleProblems = [];
   page.on('pageerror', (error) => page.consoleProblems.push(error.stack));

@@ -5,6 +5,9 @@ import { createBackendClient } from './backendClient.js';
 import { launchBrowser, openPhonePage } from './browser.js';
 import { startDevelopmentProcess } from './developmentProcess.js';
 
+/** A Tuesday morning in Malta. The demo data is seeded around it, so every run sees the same jobs. */
+export const PREVIEW_START_TIME = '2027-01-12T08:40:00.000Z';
+
 const START_TIMEOUT_MS = 240_000;
 const POLL_INTERVAL_MS = 250;
 
@@ -30,6 +33,7 @@ export async function startPreview() {
   const browser = await launchBrowser();
   const developmentProcess = await startDevelopmentProcess(['dev/start.js', 'preview'], {
     EXPO_PORT: String(expoPort),
+    CLOCK_START_TIME: PREVIEW_START_TIME,
     CI: '1',
   });
   await waitUntilListening(`${url}/status`);

@@ -1,6 +1,6 @@
 import { getPointAtOffset, getWorldSize, projectPoint } from '@kerbline/frontend/src/components/map/mapViewport';
 import { Touchable, Typography } from '@kerbline/frontend/src/components/ui';
-import { SPACING } from '@kerbline/frontend/src/theme';
+import { SPACING, useTheme } from '@kerbline/frontend/src/theme';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PreviewMapArtwork } from './PreviewMapArtwork';
@@ -82,13 +82,14 @@ function MovableMap({ size, camera: initialCamera, markers, lines, circles, isIn
 
 /** The map adapter of the preview and the tests. Drag to pan, and turn the wheel to zoom. */
 export function PreviewMapView({ cameraKey, attributionInset = 0, ...mapProps }) {
+  const { colors } = useTheme();
   return (
     <>
       <MovableMap key={cameraKey} {...mapProps} />
       <Typography
         variant="caption"
         color="textSecondary"
-        style={[styles.attribution, { bottom: attributionInset + SPACING.xs }]}
+        style={[styles.attribution, { bottom: attributionInset + SPACING.xs, backgroundColor: colors.mapLand }]}
       >
         © OpenStreetMap
       </Typography>
@@ -100,5 +101,11 @@ const styles = StyleSheet.create({
   map: { ...StyleSheet.absoluteFill, userSelect: 'none' },
   marker: { position: 'absolute', width: 'max-content' },
   inert: { pointerEvents: 'none' },
-  attribution: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
+  attribution: {
+    position: 'absolute',
+    left: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: SPACING.xs,
+    pointerEvents: 'none',
+  },
 });

@@ -5,6 +5,10 @@ const NETWORK_OPTIONS = [
   { value: false, label: 'Online' },
   { value: true, label: 'Offline' },
 ];
+const FONT_SCALE_OPTIONS = [
+  { value: 1, label: '100%' },
+  { value: 1.3, label: '130%' },
+];
 const PERMISSION_OPTIONS = [
   { value: 'granted', label: 'Allowed' },
   { value: 'undetermined', label: 'Ask' },
@@ -33,6 +37,12 @@ export function PhoneSettingsSection({ settings, runControl }) {
           options={NETWORK_OPTIONS}
           value={settings.isOffline}
           onChange={(isOffline) => runControl('setOffline', isOffline)}
+        />
+        <SettingRow
+          label="Text size"
+          options={FONT_SCALE_OPTIONS}
+          value={settings.fontScale}
+          onChange={(fontScale) => runControl('setFontScale', fontScale)}
         />
         {Object.entries(LABELS_BY_PERMISSION).map(([name, label]) => (
           <SettingRow

@@ -40,13 +40,14 @@ export function formatAmount(amount, currency, { isCompact } = {}) {
   return formatMoney(amount, currency, { language: i18n.language, isCompact });
 }
 
-/** "400 m" or "11.2 km". */
+/** "400 m", "11.2 km" or "423 km". */
 export function formatDistance(distanceKm) {
   const meters = Math.round(distanceKm * 100) * 10;
   if (meters < 1000) {
     return i18n.t('units.meters', { value: meters });
   }
-  return i18n.t('units.kilometers', { value: distanceKm.toFixed(1).replace('.', i18n.t('units.decimalSeparator')) });
+  const kilometers = distanceKm.toFixed(distanceKm < 100 ? 1 : 0);
+  return i18n.t('units.kilometers', { value: kilometers.replace('.', i18n.t('units.decimalSeparator')) });
 }
 
 /** "12 min", "1 h 34 min" or "2 days". */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CountBadge, Icon, Touchable, Typography, useScreenInsets } from '../components/ui';
 import { useUnreadCount } from '../hooks/useNotifications';
+import { joinDetails } from '../i18n/format';
 import { createThemedStyles, FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS, SPACING, TAB_BAR_HEIGHT } from '../theme';
 
 const NARROW_WINDOW_WIDTH = 360;
@@ -23,19 +24,19 @@ function TabButton({ name, isSelected, count, onPress }) {
   return (
     <Touchable
       role="tab"
-      aria-label={t(`tabs.${name}`)}
+      aria-label={joinDetails(t(`tabs.${name}`), count > 0 && t('inbox.unreadCount', { count }))}
       aria-selected={isSelected}
       style={styles.tab}
       onPress={onPress}
     >
       <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
         <Icon name={isSelected ? ICONS_BY_TAB[name] : `${ICONS_BY_TAB[name]}-outline`} size={22} color={color} />
-        <CountBadge count={count} style={styles.count} />
       </View>
       {/* Like the platforms' own tab bars, the labels keep their size: five must fit in 320 dp. */}
       <Typography variant={isSelected ? 'captionSemibold' : 'caption'} color={color} allowFontScaling={false}>
         {t(`tabs.${name}`)}
       </Typography>
+      <CountBadge count={count} style={styles.count} />
     </Touchable>
   );
 }
@@ -85,5 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedIconPill: { backgroundColor: colors.primaryFill },
-  count: { top: -4, left: 28 },
+  count: { top: SPACING.xs, left: '50%', marginLeft: 2 },
 }));

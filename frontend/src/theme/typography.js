@@ -40,8 +40,15 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: 'Inter_500Medium', fontSize: 12, lineHeight: 16 },
   captionSemibold: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   sectionLabel: { fontFamily: 'Inter_700Bold', fontSize: 12, lineHeight: 16, letterSpacing: 1 },
-  monoSmall: { fontFamily: 'DMMono_500Medium', fontSize: 13, lineHeight: 18 },
+  monoSmall: { fontFamily: 'DMMono_500Medium', fontSize: 12, lineHeight: 18, letterSpacing: -0.3 },
   mono: { fontFamily: 'DMMono_500Medium', fontSize: 18, lineHeight: 28 },
   monoLarge: { fontFamily: 'DMMono_500Medium', fontSize: 38, lineHeight: 46 },
-  monoDisplay: { fontFamily: 'DMMono_500Medium', fontSize: 56, lineHeight: 64, letterSpacing: -2 },
+  monoDisplay: { fontFamily: 'DMMono_500Medium', fontSize: 66, lineHeight: 72, letterSpacing: -1.5 },
 };
+
+const MAX_SCALED_FONT_SIZE = 32;
+
+/** As in the platforms' own type scales, small text grows the most with the font scale, and the largest not at all. */
+export function getMaxFontScale(variant) {
+  return Math.min(MAX_FONT_SCALE, Math.max(1, MAX_SCALED_FONT_SIZE / TEXT_VARIANTS[variant].fontSize));
+}

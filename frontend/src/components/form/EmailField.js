@@ -10,6 +10,8 @@ export function EmailField(fieldProps) {
       label={t('form.email')}
       inputMode="email"
       autoComplete="email"
+      // iOS saves and offers a password only beside a username field.
+      textContentType="username"
       autoCapitalize="none"
       autoCorrect={false}
       {...fieldProps}

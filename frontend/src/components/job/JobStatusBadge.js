@@ -13,7 +13,7 @@ const TONES_BY_STATUS = {
   [JobStatus.CANCELLED]: 'neutral',
 };
 
-export function JobStatusBadge({ status }) {
+export function JobStatusBadge({ status, isOutlined }) {
   const { t } = useTranslation();
-  return <Badge tone={TONES_BY_STATUS[status]} label={t(`job.statuses.${status}`)} />;
+  return <Badge tone={TONES_BY_STATUS[status]} label={t(`job.statuses.${status}`)} isOutlined={isOutlined} />;
 }

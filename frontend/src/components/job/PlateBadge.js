@@ -12,5 +12,11 @@ export function PlateBadge({ plate }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  plate: { paddingHorizontal: 6, borderRadius: SPACING.xs, borderWidth: 1, borderColor: colors.progressTrack },
+  plate: {
+    maxWidth: '100%',
+    paddingHorizontal: 6,
+    borderRadius: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.progressTrack,
+  },
 }));

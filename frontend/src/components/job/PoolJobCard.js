@@ -10,6 +10,8 @@ import { Badge, Card, Column, Divider, Row, Typography } from '../ui';
 import { getPoolRibbonTone, PoolRibbon } from './PoolRibbon';
 import { RouteSummary } from './RouteSummary';
 
+const MAX_INLINE_AMOUNT_LENGTH = 9;
+
 const PAYMENT_BADGES = {
   [PaymentMethod.CARD]: { tone: 'neutral', icon: 'card-outline' },
   [PaymentMethod.CASH]: { tone: 'success', icon: 'cash-outline' },
@@ -19,10 +21,11 @@ const PAYMENT_BADGES = {
 export const PoolJobCard = memo(function PoolJobCard({ job, ribbon, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const earningsText = formatAmount(job.earnings, job.currency);
 
   const amounts = (
     <Column align="flex-end" style={styles.amounts}>
-      <Typography variant="amount">{formatAmount(job.earnings, job.currency)}</Typography>
+      <Typography variant="amount">{earningsText}</Typography>
       <Typography variant="small" color="textSecondary">
         {job.fee > 0 ? t('job.fee', { fee: formatAmount(job.fee, job.currency) }) : t('job.noFee')}
       </Typography>
@@ -37,7 +40,7 @@ export const PoolJobCard = memo(function PoolJobCard({ job, ribbon, style }) {
     >
       {ribbon ?? <PoolRibbon job={job} />}
       <Column style={styles.body}>
-        <RouteSummary job={job} trailing={amounts} />
+        <RouteSummary job={job} trailing={amounts} isTrailingWide={earningsText.length > MAX_INLINE_AMOUNT_LENGTH} />
         <Divider />
         <Row>
           <Typography variant="small" color="textSecondary" style={styles.details}>

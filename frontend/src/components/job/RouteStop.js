@@ -4,7 +4,7 @@ import { Column, Row, Typography } from '../ui';
 import { StopDot } from './StopDot';
 
 /** One line of RouteStops or RouteSummary. The pickup draws the connector down to the drop-off, `gap` dp below. */
-export function RouteStop({ isDropoff, title, subtitle, trailing, gap = 0 }) {
+export function RouteStop({ isDropoff, title, subtitle, trailing, maxTitleLineCount, gap = 0 }) {
   const styles = useStyles();
   return (
     <Row align="stretch">
@@ -14,7 +14,9 @@ export function RouteStop({ isDropoff, title, subtitle, trailing, gap = 0 }) {
       </View>
       <Row align="flex-start" style={[styles.content, { paddingBottom: gap }]}>
         <Column isFlexible>
-          <Typography variant="stopTitle">{title}</Typography>
+          <Typography variant="stopTitle" numberOfLines={maxTitleLineCount}>
+            {title}
+          </Typography>
           {Boolean(subtitle) && (
             <Typography variant="small" color="textSecondary">
               {subtitle}

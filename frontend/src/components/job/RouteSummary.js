@@ -3,22 +3,21 @@ import { Column, Row } from '../ui';
 import { PickupTime } from './PickupTime';
 import { RouteStop } from './RouteStop';
 
-/** The top of a job card: pickup time, the two areas and a `trailing` element. Children go under the areas. */
-export function RouteSummary({ job, trailing, children }) {
-  const isNarrow = useIsNarrowLayout();
+/** The top of a job card: pickup time, the two areas and a `trailing` element. */
+export function RouteSummary({ job, trailing, isTrailingWide }) {
+  const isStacked = useIsNarrowLayout() || isTrailingWide;
   const time = <PickupTime job={job} />;
   const areas = (
-    <Column isFlexible={!isNarrow}>
-      <RouteStop title={job.pickupArea} gap={6} />
-      <RouteStop isDropoff title={job.dropoffArea} />
-      {children}
+    <Column isFlexible={!isStacked}>
+      <RouteStop title={job.pickupArea} maxTitleLineCount={2} gap={6} />
+      <RouteStop isDropoff title={job.dropoffArea} maxTitleLineCount={2} />
     </Column>
   );
 
-  if (isNarrow) {
+  if (isStacked) {
     return (
       <Column gap="xs">
-        <Row justify="space-between" align="flex-start">
+        <Row justify="space-between" align="flex-start" isWrapping>
           {time}
           {trailing}
         </Row>

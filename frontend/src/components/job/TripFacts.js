@@ -44,6 +44,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.background,
   },
-  fact: { flexGrow: 1 },
+  fact: { flexGrow: 1, maxWidth: '100%' },
   narrowFact: { minWidth: '40%' },
 }));

@@ -1,6 +1,6 @@
 import { foldText, PlaceKind } from '@kerbline/domain';
 import { StyleSheet } from 'react-native';
-import { formatDistance } from '../../i18n/format';
+import { formatDistance, joinDetails } from '../../i18n/format';
 import { splitAddress } from '../../i18n/formatJob';
 import { SPACING } from '../../theme';
 import { Column, IconTile, Touchable, Typography } from '../ui';
@@ -36,18 +36,20 @@ function HighlightedName({ name, searchText }) {
 
 export function PlaceItem({ place, searchText = '', distanceKm, onPress }) {
   const { title, subtitle } = splitAddress(place.address);
+  const locality = subtitle || place.area;
+  const distance = distanceKm > 0 && formatDistance(distanceKm);
   return (
-    <Touchable aria-label={place.address} style={styles.item} onPress={onPress}>
+    <Touchable aria-label={joinDetails(`${title}, ${locality}`, distance)} style={styles.item} onPress={onPress}>
       <IconTile tone="neutral" icon={ICONS_BY_KIND[place.kind] ?? 'location-outline'} />
       <Column isFlexible>
         <HighlightedName name={title} searchText={searchText} />
         <Typography variant="small" color="textSecondary">
-          {subtitle || place.area}
+          {locality}
         </Typography>
       </Column>
-      {distanceKm > 0 && (
+      {distance && (
         <Typography variant="small" color="textSecondary">
-          {formatDistance(distanceKm)}
+          {distance}
         </Typography>
       )}
     </Touchable>

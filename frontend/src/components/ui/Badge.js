@@ -4,12 +4,19 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Typography } from './Typography';
 
-/** A status word in a pill: `<Badge tone="success" icon="cash-outline" label="Cash" />`. */
-export function Badge({ label, tone = 'neutral', icon, style }) {
+/**
+ * A status word in a pill. `isOutlined` sets it off from the screen's background.
+ *
+ *   <Badge tone="success" icon="cash-outline" label="Cash" />
+ */
+export function Badge({ label, tone = 'neutral', icon, isOutlined, style }) {
   const { colors } = useTheme();
   const { text, fill, border } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}>
+    <Row
+      gap="xs"
+      style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[isOutlined ? border : fill] }, style]}
+    >
       {icon && <Icon name={icon} size={14} color={text} />}
       <Typography variant="captionSemibold" color={text} style={styles.label}>
         {label}

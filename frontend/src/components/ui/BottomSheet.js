@@ -1,17 +1,18 @@
-import { useEffect, useState } from 'react';
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, TRANSITION_MS } from '../../theme';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 import { Column } from './Column';
 import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 import { useScreenInsets } from './useScreenInsets';
-
-const SLIDE_DISTANCE = 64;
+import { useSheetSlide } from './useSheetSlide';
 
 /**
- * A modal sheet that is open while it is mounted. The scrim and Android's back button call `onClose`.
+ * A modal sheet that is open while it is mounted. The scrim, a drag and Android's back button call `onClose`.
  * iOS presents one Modal at a time: change the content of an open sheet instead of mounting a sibling.
  *
  *   {isOpen && <BottomSheet title="Pickup date" onClose={closeSheet}>…</BottomSheet>}
@@ -23,13 +24,22 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
   const styles = useStyles();
   const insets = useScreenInsets();
   const isMotionReduced = useIsMotionReduced();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+  const { translateY, dragHandlers } = useSheetSlide(onClose);
+  const isNarrow = useIsNarrowLayout();
 
-  useEffect(() => {
-    const animation = Animated.timing(translateY, { toValue: 0, duration: TRANSITION_MS, useNativeDriver: true });
-    animation.start();
-    return animation.stop;
-  }, [translateY]);
+  // Above a keyboard, or with large text, fixed parts would leave no room for the content.
+  const isFooterScrolling = useIsKeyboardVisible() && isScrollable;
+  const isHeaderScrolling = isFooterScrolling || (isNarrow && isScrollable);
+  const headerView = (
+    <Column gap="xs" style={styles.header}>
+      <Typography role="heading" variant="sheetTitle">
+        {title}
+      </Typography>
+      {Boolean(subtitle) && <Typography color="textSecondary">{subtitle}</Typography>}
+    </Column>
+  );
+  const contentView = <View style={[styles.content, !isScrollable && styles.fill]}>{children}</View>;
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
 
   return (
     <Modal
@@ -40,7 +50,12 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + MIN_TOUCH_SIZE }]}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.keyboardOffset}
+        style={[styles.container, { paddingTop: insets.top + MIN_TOUCH_SIZE }]}
+      >
         <Pressable role="button" aria-label={t('common.close')} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View
           style={[
@@ -48,22 +63,22 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
             !isScrollable && styles.fill,
             { paddingBottom: insets.bottom, transform: [{ translateY }] },
           ]}
+          onAccessibilityEscape={onClose}
         >
-          <View style={styles.handle} />
-          <Column gap="xs" style={styles.header}>
-            <Typography role="heading" variant="sheetTitle">
-              {title}
-            </Typography>
-            {Boolean(subtitle) && <Typography color="textSecondary">{subtitle}</Typography>}
-          </Column>
+          <View {...dragHandlers}>
+            <View style={styles.handle} />
+            {!isHeaderScrolling && headerView}
+          </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              {isHeaderScrolling && headerView}
+              {contentView}
+              {isFooterScrolling && footerView}
             </ScrollView>
           ) : (
-            <View style={[styles.content, styles.fill]}>{children}</View>
+            contentView
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {!isFooterScrolling && footerView}
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />
@@ -85,10 +100,11 @@ const useStyles = createThemedStyles((colors) => ({
     width: 44,
     height: 4,
     marginTop: SPACING.sm,
+    marginBottom: SPACING.lg,
     borderRadius: RADIUS.full,
     backgroundColor: colors.progressTrack,
   },
-  header: { padding: SPACING.lg },
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 }));

@@ -13,6 +13,7 @@ export function CalendarDay({ date, state, marking = {}, onPress }) {
   const styles = useStyles();
   const { selected: isSelected = false, dotCount = 0, isPast, description } = marking;
   const isDisabled = state === 'disabled';
+  const unselectedColor = isPast ? 'textSecondary' : 'text';
 
   return (
     <Touchable
@@ -25,7 +26,10 @@ export function CalendarDay({ date, state, marking = {}, onPress }) {
       style={[styles.day, isSelected && styles.selectedDay, isDisabled && styles.disabledDay]}
       onPress={() => onPress(date)}
     >
-      <Typography variant={isSelected ? 'bodySemibold' : 'bodyMedium'} color={isSelected ? 'onPrimary' : 'text'}>
+      <Typography
+        variant={isSelected ? 'bodySemibold' : 'bodyMedium'}
+        color={isSelected ? 'onPrimary' : unselectedColor}
+      >
         {date.day}
       </Typography>
       <View style={styles.dots}>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { MIN_TEXT_COLUMN_WIDTH } from '../../theme';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Typography } from './Typography';
@@ -8,7 +9,7 @@ export function DescriptionList({ items }) {
   return (
     <Column gap="sm">
       {items.map(({ label, value }) => (
-        <Row key={label} align="flex-start">
+        <Row key={label} align="flex-start" justify="flex-end" isWrapping>
           <Typography color="textSecondary" style={styles.label}>
             {label}
           </Typography>
@@ -20,5 +21,5 @@ export function DescriptionList({ items }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: MIN_TEXT_COLUMN_WIDTH },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { CONTROL_HEIGHT, SPACING } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,18 +12,20 @@ import { Typography } from './Typography';
  */
 export function ListItem({ icon, leading, title, subtitle, value, trailing, onPress, ...containerProps }) {
   const Container = onPress ? Touchable : View;
+  const isNarrow = useIsNarrowLayout();
   return (
     <Container style={styles.item} onPress={onPress} {...containerProps}>
       {icon ? <Icon name={icon} size={22} color="textSecondary" /> : leading}
       <View style={styles.text}>
         <Typography variant={leading ? 'bodySemibold' : 'bodyMedium'}>{title}</Typography>
+        {Boolean(value) && isNarrow && <Typography color="textSecondary">{value}</Typography>}
         {Boolean(subtitle) && (
           <Typography variant="small" color="textSecondary">
             {subtitle}
           </Typography>
         )}
       </View>
-      {Boolean(value) && (
+      {Boolean(value) && !isNarrow && (
         <Typography color="textSecondary" align="right" style={styles.value}>
           {value}
         </Typography>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '../../theme';
 import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Typography } from './Typography';
+
+const MIN_WINDOW_WIDTH = 320;
 
 const LEADING_BUTTONS = {
   back: { icon: 'chevron-back', labelKey: 'common.back' },
@@ -21,12 +23,15 @@ export function NavigationHeader({ variant = 'back', title, subtitle, onBack, ch
   const { t } = useTranslation();
   const navigation = useNavigation();
   const button = LEADING_BUTTONS[variant];
+
+  // The title is large already and shares its row with buttons, so it grows only as far as the window allows.
+  const maxTitleScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
   return (
     <Row gap="md" style={styles.header}>
       {button && <IconButton icon={button.icon} label={t(button.labelKey)} onPress={onBack ?? navigation.goBack} />}
       <Column isFlexible>
         {Boolean(title) && (
-          <Typography role="heading" variant={button ? 'heading2' : 'heading1'}>
+          <Typography role="heading" variant={button ? 'heading2' : 'heading1'} maxFontSizeMultiplier={maxTitleScale}>
             {title}
           </Typography>
         )}

@@ -19,7 +19,11 @@ export function Screen({ header, footer, isFullBleed, children }) {
   const insets = useScreenInsets();
   return (
     // Android is edge-to-edge and does not resize the window, so both platforms need the padding behaviour.
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? insets.keyboardOffset : 0}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {header}
       <View style={styles.body}>{children}</View>
       {insets.isInTabs && !footer && !isFullBleed && <TabBarFade height={insets.contentBottom} />}

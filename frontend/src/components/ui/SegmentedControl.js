@@ -3,11 +3,18 @@ import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, RAISED_SHADOW, SPACING } fr
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-/** A choice among a few `{ value, label }` options. Segments that do not fit wrap to a second row. */
-export function SegmentedControl({ label, options, value, onChange, isDisabled, style }) {
+/**
+ * A choice among a few `{ value, label }` options. Segments that do not fit wrap to a second row.
+ * `isOnSurface` gives the lighter track for a card or a sheet.
+ */
+export function SegmentedControl({ label, options, value, onChange, isDisabled, isOnSurface, style }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isDisabled && styles.disabled, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isOnSurface && styles.surfaceTrack, isDisabled && styles.disabled, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,6 +41,7 @@ export function SegmentedControl({ label, options, value, onChange, isDisabled, 
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.tabBar, backgroundColor: colors.controlTrack },
+  surfaceTrack: { backgroundColor: colors.surfaceMuted },
   disabled: { opacity: 0.6 },
   segment: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, padding: SPACING.xs },
   thumb: {

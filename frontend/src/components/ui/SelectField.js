@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { Column } from './Column';
 import { FieldMessage } from './FieldMessage';
@@ -16,14 +17,23 @@ export function SelectField({
   iconColor = 'textSecondary',
   isFrameless,
   style,
+  onPress,
   ...touchableProps
 }) {
   const styles = useStyles();
+
+  function openPicker() {
+    // iOS would reopen the keyboard for the previous field when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Column gap="sm" style={style}>
       <Touchable
-        aria-label={value ? `${label}: ${value}` : label}
+        aria-label={`${label}: ${value || placeholder}`}
         style={[styles.field, isFrameless && styles.frameless, error && styles.invalid]}
+        onPress={openPicker}
         {...touchableProps}
       >
         {leading}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import {
   CONTROL_HEIGHT,
@@ -19,6 +20,7 @@ import { Typography } from './Typography';
  *   <TextField label="Email" value={email} error={emailError} onChangeText={setEmail} />
  */
 export function TextField({ label, error, trailing, variant = 'input', isFrameless, style, onBlur, ...inputProps }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, name: themeName } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -52,6 +54,8 @@ export function TextField({ label, error, trailing, variant = 'input', isFramele
             aria-label={label}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             keyboardAppearance={themeName}
+            // The number pads of iOS have no return key. React Native adds a button, by default in English.
+            inputAccessoryViewButtonLabel={inputProps.enterKeyHint === 'next' ? t('common.next') : t('common.done')}
             placeholderTextColor={colors.textSecondary}
             style={[
               styles.input,
@@ -87,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     minHeight: CONTROL_HEIGHT - 2,
     paddingHorizontal: SPACING.lg - 1,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
     color: colors.text,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },

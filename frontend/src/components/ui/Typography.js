@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { formatUpperCase } from '../../i18n/format';
-import { MAX_FONT_SCALE, TEXT_VARIANTS, useTheme } from '../../theme';
+import { getMaxFontScale, TEXT_VARIANTS, useTheme } from '../../theme';
 
 /**
  * All text. `color` is a token name. A `sectionLabel` takes one string.
@@ -11,7 +11,7 @@ export function Typography({ variant = 'body', color = 'text', align, style, chi
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     >

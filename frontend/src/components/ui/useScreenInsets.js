@@ -12,6 +12,8 @@ export function useScreenInsets() {
     top: Math.max(insets.top, SPACING.sm),
     bottom,
     isInTabs,
+    // A keyboard covers the home indicator, so a KeyboardAvoidingView may move the `bottom` padding behind it.
+    keyboardOffset: SPACING.md - bottom,
     contentBottom: bottom + SPACING.md + (isInTabs ? TAB_BAR_HEIGHT : 0),
   };
 }

@@ -8,7 +8,7 @@ import { useScreenInsets } from './useScreenInsets';
  *
  *   <FlatList {...useScrollProps({ onRefresh: query.refetch })} data={jobs} renderItem={renderJob} />
  */
-export function useScrollProps({ onRefresh, hasFooter, gap = SPACING.md } = {}) {
+export function useScrollProps({ onRefresh, progressViewOffset, hasFooter, gap = SPACING.md } = {}) {
   const { colors } = useTheme();
   const { contentBottom } = useScreenInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -28,6 +28,7 @@ export function useScrollProps({ onRefresh, hasFooter, gap = SPACING.md } = {}) 
         tintColor={colors.textSecondary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}
+        progressViewOffset={progressViewOffset}
         onRefresh={refreshContent}
       />
     ),

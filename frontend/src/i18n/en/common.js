@@ -5,6 +5,7 @@ export const common = {
   save: 'Save',
   edit: 'Edit',
   done: 'Done',
+  next: 'Next',
   selected: 'Selected',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your jobs and anything waiting to send are safe. Restart to carry on.',

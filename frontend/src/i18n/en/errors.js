@@ -41,7 +41,7 @@ export const fieldErrors = {
   password_too_short: 'Use at least 8 characters.',
   password_too_long: 'Use at most 128 characters.',
   invalid_phone: 'Check the number and its country code.',
-  invalid_iban: 'Check this IBAN. A character looks wrong. Nothing was saved.',
+  invalid_iban: 'Check this IBAN\nA character looks wrong. Nothing was saved.',
   invalid_invite_code: "This code doesn't match a fleet. Check it with the agency.",
   name_too_long: 'Use at most 100 characters.',
   address_too_long: 'Use at most 255 characters.',

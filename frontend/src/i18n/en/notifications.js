@@ -6,7 +6,6 @@ export const inbox = {
   earlierToday: 'Earlier today',
   emptyTitle: 'Nothing here yet',
   emptyMessage: 'Updates about your jobs appear here as they happen.',
-  confirm: "I'm arriving",
 };
 
 export const notification = {

@@ -24,8 +24,8 @@ export const profile = {
   signOutTitle: 'Çıkış yapılsın mı?',
   signOutMessage: 'İşleriniz hesabınızda kalır, bu telefondan kaldırılır.',
   confirmSignOut: 'Evet, çıkış yap',
-  unsentTitle_one: '{{count}} kayıt gönderilmedi',
-  unsentTitle_other: '{{count}} kayıt gönderilmedi',
+  unsentTitle_one: '{{count}} güncelleme gönderilmedi',
+  unsentTitle_other: '{{count}} güncelleme gönderilmedi',
   unsentMessage: 'Bu telefonda yeniden giriş yapana kadar bu aşamalar ve fotoğraflar acenteye ulaşmaz.',
   unconfirmedTitle: 'Onaylamanız gereken bir iş var',
   unconfirmedMessage: 'Bu telefon size hatırlatmaz ve onaylanmayan iş havuza döner.',
@@ -40,7 +40,7 @@ export const deletion = {
   openPostings_other: '{{count}} açık işiniz hemen iptal edilir',
   unfinishedJobs_one: 'Önce {{count}} işin bitmesi gerekiyor',
   unfinishedJobs_other: 'Önce {{count}} işin bitmesi gerekiyor',
-  unfinishedMessage: 'O zamana kadar oturumunuz açık kalır, ancak iş veremez veya alamazsınız.',
+  unfinishedMessage: 'O zamana kadar oturumunuz açık kalır, ancak iş yayınlayamaz veya alamazsınız.',
   immediate: 'Verileriniz birkaç dakika içinde silinir ve oturumunuz kapanır.',
   unsettledMoney: 'Bekleyen bir ödeme için gereken bilgiler, ödeme tamamlanana kadar saklanır.',
   confirm: 'Verilerimi sil',
@@ -48,7 +48,7 @@ export const deletion = {
   addAccountTitle: 'Önce banka hesabınızı ekleyin',
   addAccountMessage: 'Hesap olmadan kart kazançlarınızı ödeyemeyiz; silme sonrasında hesap ekleyemezsiniz.',
   pendingTitle: 'Silme talebi alındı',
-  pendingMessage: 'İşleriniz bitince verileriniz silinir. Yeni iş veremez veya alamazsınız.',
+  pendingMessage: 'İşleriniz bitince verileriniz silinir. Yeni iş yayınlayamaz veya alamazsınız.',
 };
 
 export const vehicle = {

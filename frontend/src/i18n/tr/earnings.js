@@ -1,6 +1,6 @@
 export const calendar = {
   amounts: { card: 'net {{amount}}', cash: '{{amount}} nakit' },
-  emptyTitle: 'Bu gün için iş yok',
+  emptyTitle: 'Bu tarihte iş yok',
   emptyMessage: 'Aldığınız işler burada görünür.',
   findJob: 'İş bul',
 };
@@ -13,7 +13,7 @@ export const earnings = {
   beforeFees: '{{fees}} komisyon öncesi',
   chartLabel: 'Kazanç grafiği. {{description}}',
   cardOnly: 'Yalnızca kart kazancı',
-  awaitingPayout: '{{amount}} ödeme bekliyor',
+  awaitingPayout: 'Bekleyen ödeme {{amount}}',
   paidOut: 'Şimdiye dek {{amount}} ödendi. Kartlı işler, acente ödeyince eksiksiz ödenir.',
   completedJobs: 'Tamamlanan işler',
   feeNotes: { card: '{{fee}} komisyon sonrası', cash: '{{fee}} komisyon öncesi' },

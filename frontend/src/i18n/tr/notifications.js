@@ -3,10 +3,9 @@ export const inbox = {
   unreadCount_other: '{{count}} okunmamış',
   markAllRead: 'Tümü okundu',
   new: 'Yeni',
-  earlierToday: 'Bugün daha önce',
+  earlierToday: 'Bugün',
   emptyTitle: 'Henüz bildirim yok',
   emptyMessage: 'İşlerinizle ilgili gelişmeler anında burada görünür.',
-  confirm: 'Geliyorum',
 };
 
 export const notification = {
@@ -21,13 +20,13 @@ export const notification = {
   released: {
     driver: {
       monitor: 'Onaylanmadığı için havuza döndü',
-      driver: 'Bu işi havuza geri verdiniz',
+      driver: 'İşi bıraktınız. İş havuza döndü',
       poster: 'Bu işte yerinize başka sürücü aranıyor',
     },
     poster: {
       monitor: 'Sürücü onaylamadı. İş havuza döndü',
-      driver: 'Sürücü vazgeçti. İş havuza döndü',
-      poster: 'Sürücü çıkarıldı. İş havuza döndü',
+      driver: 'Sürücü işi bıraktı. İş havuza döndü',
+      poster: 'Sürücü değiştiriliyor. İş havuza döndü',
     },
   },
   atRisk: {

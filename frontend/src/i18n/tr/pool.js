@@ -46,7 +46,7 @@ export const take = {
   insufficientSeats: 'Bu iş için {{required}} koltuk gerekiyor. Aracınızda {{actual}} koltuk var.',
   overlap: 'Bu iş, {{pickupArea}} çıkışlı {{time}} işinize çok yakın.',
   title: 'İşi almak için komisyonu ödeyin',
-  titleWithoutFee: 'Bu işi ücretsiz alın',
+  titleWithoutFee: 'Bu işi komisyonsuz alın',
   payNow: 'Şimdi ödenecek',
   pay: '{{fee}} öde',
   confirmTake: 'İşi al',
@@ -60,7 +60,7 @@ export const take = {
   otherDriverWasFirst: 'Başka bir sürücü bu işi sizden hemen önce aldı.',
   refundedTitle: '{{fee}} komisyonunuz iade edilir',
   refundedMessage: 'Bankanızda görünmesi birkaç gün sürebilir.',
-  notCharged: 'Sizden ücret alınmadı',
+  notCharged: 'Kartınızdan çekim yapılmadı',
   checkingTitle: 'Ödemeniz kontrol ediliyor',
   checkingAdvice: 'Tekrar ödeme yapmayın',
   checkingMessage:

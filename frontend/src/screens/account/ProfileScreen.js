@@ -15,6 +15,7 @@ import {
   ScrollScreen,
   Typography,
 } from '../../components/ui';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useProfileQuery } from '../../hooks/useProfile';
 import { joinDetails } from '../../i18n/format';
 import { AccountSection } from './AccountSection';
@@ -25,6 +26,7 @@ import { VehicleSection } from './VehicleSection';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const query = useProfileQuery();
   const [openSheet, setOpenSheet] = useState(null);
   const user = query.data;
@@ -51,9 +53,11 @@ export function ProfileScreen({ navigation }) {
       )}
       <Card>
         <Row gap="md">
-          <Avatar isProminent name={user.displayName} />
+          {!isNarrow && <Avatar isProminent name={user.displayName} />}
           <Column isFlexible>
-            <Typography variant="heading2">{user.displayName}</Typography>
+            <Typography variant="heading2" numberOfLines={3}>
+              {user.displayName}
+            </Typography>
             <Typography variant="small" color="textSecondary">
               {joinDetails(t(`auth.roles.${user.role}`), user.companyName ?? user.fleets[0]?.companyName)}
             </Typography>

@@ -5,19 +5,21 @@ import { IconTile, ListCard, ListItem, SectionHeader } from '../../components/ui
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { joinDetails } from '../../i18n/format';
 
+const MAX_BADGE_PLATE_LENGTH = 12;
+
 export function VehicleSection({ vehicle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowLayout();
+  const isPlateInSubtitle = useIsNarrowLayout() || vehicle?.plate.length > MAX_BADGE_PLATE_LENGTH;
   const content = vehicle
     ? {
         title: vehicle.model,
         subtitle: joinDetails(
           t(`job.vehicleClasses.${vehicle.vehicleClass}`),
           t('vehicle.seatCount', { count: vehicle.seats }),
-          isNarrow && vehicle.plate,
+          isPlateInSubtitle && vehicle.plate,
         ),
-        trailing: !isNarrow && <PlateBadge plate={vehicle.plate} />,
+        trailing: !isPlateInSubtitle && <PlateBadge plate={vehicle.plate} />,
       }
     : { title: t('vehicle.add'), subtitle: t('vehicle.addHint') };
   return (

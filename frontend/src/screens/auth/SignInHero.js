@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Column, Gradient, Logo, Row, Typography, useScreenInsets } from '../../components/ui';
+import { Column, Gradient, Logo, Row, Typography } from '../../components/ui';
 import { RADIUS, SPACING, useTheme } from '../../theme';
 
 const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 760;
@@ -26,10 +26,9 @@ function RouteIllustration() {
 
 export function SignInHero() {
   const { t } = useTranslation();
-  const insets = useScreenInsets();
   const { height } = useWindowDimensions();
   return (
-    <Gradient style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
+    <Gradient style={styles.hero}>
       <View>
         <Row gap="md">
           <Logo />
@@ -55,6 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xl,
     paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.xxl,
     paddingBottom: SPACING.xxl + RADIUS.sheet,
   },
   illustration: { height: 162, marginTop: -SPACING.xxl },

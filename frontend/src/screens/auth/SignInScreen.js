@@ -1,6 +1,6 @@
 import { credentialsSchema } from '@kerbline/domain';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { EmailField, PasswordField } from '../../components/form';
 import { Button, Column, LightStatusBar, useScreenInsets } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
@@ -24,12 +24,13 @@ export function SignInScreen({ navigation }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <LightStatusBar />
+      <View style={[styles.statusBarFill, { height: insets.top }]} />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <SignInHero />
         <Column gap="md" style={[styles.form, { paddingBottom: Math.max(insets.bottom, SPACING.xl) }]}>
           {errorBanner}
           <EmailField form={form} nextField="password" />
-          <PasswordField form={form} onSubmit={submitForm} />
+          <PasswordField form={form} enterKeyHint="go" onSubmit={submitForm} />
           <Button
             variant="link"
             label={t('auth.forgotPassword')}
@@ -46,6 +47,7 @@ export function SignInScreen({ navigation }) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
+  statusBarFill: { backgroundColor: colors.gradientStart },
   content: { flexGrow: 1 },
   form: {
     marginTop: -RADIUS.sheet,

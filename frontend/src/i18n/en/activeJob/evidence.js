@@ -29,8 +29,8 @@ export const camera = {
     problem: 'A photo is required as evidence. Turn on the camera to send your report.',
   },
   steps: {
-    open: 'Tap Open Settings below',
-    allow: 'Allow Camera for Kerbline',
+    open: 'Tap <bold>Open Settings</bold> below',
+    allow: 'Allow <bold>Camera</bold> for Kerbline',
     return: 'Come back and take the photo',
   },
   blocked: {

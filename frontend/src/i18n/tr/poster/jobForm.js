@@ -30,7 +30,7 @@ export const jobForm = {
   amountHints: { earnings: 'örn. 65', fee: 'örn. 15 veya 0' },
   currency: 'Para birimi',
   currencies: {
-    EUR: 'Avro',
+    EUR: 'Euro',
     GBP: 'İngiliz sterlini',
     USD: 'ABD doları',
     CHF: 'İsviçre frangı',

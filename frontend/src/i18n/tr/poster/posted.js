@@ -1,7 +1,7 @@
 export const posted = {
   title: 'İlanlarım',
-  tabs: { open: 'Açık', assigned: 'Atanan', in_progress: 'Süren', done: 'Biten', cancelled: 'İptal' },
-  search: 'Ara',
+  tabs: { open: 'Açık', assigned: 'Alınan', in_progress: 'Süren', done: 'Biten', cancelled: 'İptal' },
+  search: 'İş ara',
   searchLabel: 'Yolcu, uçuş, adres',
   postJob: 'İş yayınla',
   offlineMessage: 'Durumlar güncel olmayabilir.',
@@ -25,9 +25,9 @@ export const posted = {
   },
   empty: {
     open: { title: 'Açık iş yok', message: 'Bir transfer yayınlayın, sürücüler havuzda hemen görsün.' },
-    assigned: { title: 'Atanan iş yok', message: 'Bir sürücü işi aldığında iş buraya geçer.' },
+    assigned: { title: 'Alınan iş yok', message: 'Bir sürücü işi aldığında iş buraya geçer.' },
     in_progress: { title: 'Yolda iş yok', message: 'Sürücü yola çıkınca transferi buradan izleyin.' },
-    done: { title: 'Henüz biten iş yok', message: 'Biten transferler fotoğraflarıyla burada saklanır.' },
+    done: { title: 'Henüz tamamlanan iş yok', message: 'Tamamlanan transferler fotoğraflarıyla burada saklanır.' },
     cancelled: { title: 'İptal edilen iş yok', message: 'İptal ettiğiniz işler burada saklanır.' },
   },
   noMatchTitle: 'Eşleşen iş yok',

@@ -5,6 +5,7 @@ import {
   ConnectivityBanner,
   EmptyState,
   ErrorState,
+  IconButton,
   ListCardSegment,
   ListSkeleton,
   NavigationHeader,
@@ -13,6 +14,7 @@ import {
   SectionHeader,
   useScrollProps,
 } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useMarkNotificationsRead, useNotifications, useUnreadCount } from '../../../hooks/useNotifications';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { showErrorToast } from '../../../services/toasts';
@@ -28,26 +30,33 @@ function EmptyInbox({ query }) {
   return query.isFetched ? <ErrorState onRetry={query.refetch} /> : <ListSkeleton />;
 }
 
+function MarkAllReadButton() {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const markRead = useMarkNotificationsRead();
+  const buttonProps = {
+    label: t('inbox.markAllRead'),
+    onPress: () => markRead.mutate(undefined, { onError: (error) => showErrorToast(error) }),
+  };
+
+  return isNarrow ? (
+    <IconButton icon="checkmark-done" color="primaryText" disabled={markRead.isPending} {...buttonProps} />
+  ) : (
+    <Button variant="link" isBusy={markRead.isPending} {...buttonProps} />
+  );
+}
+
 /** The inbox: the agency's tab "Inbox", and the driver's route "Notifications". */
 export function NotificationsScreen({ route }) {
   const { t } = useTranslation();
   const now = useServerNow();
   const query = useNotifications();
   const unreadCount = useUnreadCount();
-  const markRead = useMarkNotificationsRead();
   const scrollProps = useScrollProps({ onRefresh: query.refetch, gap: 0 });
 
   const header = (
     <NavigationHeader variant={route.name === 'Inbox' ? 'tab' : 'back'} title={t('tabs.Inbox')}>
-      {unreadCount > 0 && (
-        <Button
-          variant="link"
-          label={t('inbox.markAllRead')}
-          isBusy={markRead.isPending}
-          style={styles.markAllButton}
-          onPress={() => markRead.mutate(undefined, { onError: (error) => showErrorToast(error) })}
-        />
-      )}
+      {unreadCount > 0 && <MarkAllReadButton />}
     </NavigationHeader>
   );
   return (
@@ -66,6 +75,7 @@ export function NotificationsScreen({ route }) {
           </ListCardSegment>
         )}
         ListHeaderComponent={<ConnectivityBanner query={query} />}
+        ListHeaderComponentStyle={styles.listHeader}
         ListEmptyComponent={<EmptyInbox query={query} />}
         ListFooterComponent={<PaginationFooter query={query} />}
         onEndReached={query.loadNextPage}
@@ -75,6 +85,6 @@ export function NotificationsScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  markAllButton: { maxWidth: 104 },
+  listHeader: { marginBottom: -SPACING.sm },
   sectionHeader: { marginTop: SPACING.lg, marginBottom: SPACING.sm },
 });

@@ -24,7 +24,7 @@ export function ReminderAction({ jobId, now, style }) {
       <Banner
         icon="time-outline"
         title={t('timeline.notConfirmedYet')}
-        message={t('inbox.confirmationQueued', { deadline: formatConfirmationDeadline(job, now) })}
+        message={t('confirmation.queued', { deadline: formatConfirmationDeadline(job, now) })}
         style={style}
       />
     );
@@ -38,6 +38,11 @@ export function ReminderAction({ jobId, now, style }) {
   }
   const canConfirm = canTransition(job, { type: JobEventType.ARRIVING, actor: Actor.DRIVER }, now);
   return canConfirm ? (
-    <Button label={t('inbox.confirm')} isBusy={mutation.isPending} style={style} onPress={() => mutation.mutate()} />
+    <Button
+      label={t('activeJob.actions.arriving')}
+      isBusy={mutation.isPending}
+      style={style}
+      onPress={() => mutation.mutate()}
+    />
   ) : null;
 }

@@ -26,7 +26,7 @@ function OverviewHeader({ job, isOnBoard }) {
   }
   return (
     <NavigationHeader title={title} subtitle={isOnBoard ? job.passengerName : formatPosterName(job)}>
-      <JobStatusBadge status={job.status} />
+      <JobStatusBadge isOutlined status={job.status} />
     </NavigationHeader>
   );
 }

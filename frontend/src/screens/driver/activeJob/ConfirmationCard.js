@@ -20,7 +20,7 @@ import { padTwoDigits, splitDuration } from './timerDigits';
 function CountdownPart({ digits, unit }) {
   const isNarrow = useIsNarrowLayout();
   return (
-    <Row gap="xs" align="baseline">
+    <Row align="baseline">
       <Typography variant={isNarrow ? 'monoLarge' : 'monoDisplay'}>{digits}</Typography>
       <Typography variant="bodySemibold" color="warningText">
         {unit}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { JobNotes, JobTimeline } from '../../../components/job';
 import { Column, Divider, Gradient, IconButton, Typography, useScreenInsets } from '../../../components/ui';
 import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
@@ -18,6 +18,9 @@ import { useRouteProgress } from './route/useRouteProgress';
 import { StageIndicator } from './StageIndicator';
 import { TripStops } from './TripStops';
 import { WaitingTimer } from './WaitingTimer';
+
+// Ends below the waiting timer, and leaves the rest of a tall screen to the map.
+const SHEET_HEIGHT = 372;
 
 function PickupHeader({ job, style, onLayout }) {
   const { t } = useTranslation();
@@ -49,6 +52,7 @@ function PickupHeader({ job, style, onLayout }) {
 export function EnRouteLayout({ job, query, stageRecorder, footer }) {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const { fontScale } = useWindowDimensions();
   const progress = useRouteProgress(job);
   const [headerHeight, setHeaderHeight] = useState(0);
   const headerTop = insets.top + SPACING.xs;
@@ -67,7 +71,9 @@ export function EnRouteLayout({ job, query, stageRecorder, footer }) {
         bottomInset={RADIUS.sheet}
         style={styles.map}
       />
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+      <View
+        style={[styles.sheet, { maxHeight: SHEET_HEIGHT * fontScale + insets.bottom, paddingBottom: insets.bottom }]}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <StageIndicator job={job} />
           <ArrivalRow job={job} progress={progress} />

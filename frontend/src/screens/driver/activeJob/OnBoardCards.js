@@ -65,6 +65,6 @@ export function OnBoardCards({ job }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 168 },
+  map: { height: 152 },
   body: { padding: SPACING.lg },
 });

@@ -8,6 +8,8 @@ import { joinDetails } from '../../../i18n/format';
 import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { CallSheet } from './CallSheet';
 
+const MAX_INLINE_NAME_LENGTH = 30;
+
 function ActionTile({ icon, label, onPress }) {
   const styles = useStyles();
   return (
@@ -25,11 +27,11 @@ export function PassengerRow({ job }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowLayout();
+  const isStacked = useIsNarrowLayout() || job.passengerName.length > MAX_INLINE_NAME_LENGTH;
   const [isCallSheetOpen, setIsCallSheetOpen] = useState(false);
   return (
-    <Column gap="sm" style={!isNarrow && styles.horizontal}>
-      <Column isFlexible={!isNarrow}>
+    <Column gap="sm" style={!isStacked && styles.horizontal}>
+      <Column isFlexible={!isStacked}>
         <Typography variant="heading3">{job.passengerName}</Typography>
         <Typography variant="small" color="textSecondary">
           {joinDetails(t('job.passengerCount', { count: job.passengers }), job.flightNumber)}

@@ -5,7 +5,8 @@ import { formatRoute, splitAddress } from '../../../i18n/formatJob';
 
 export function CameraHeader({ job, eventType, children }) {
   const { t } = useTranslation();
-  const subtitle = eventType === JobEventType.DROPPED_OFF ? splitAddress(job.dropoffAddress).title : formatRoute(job);
+  const dropoffNames = new Set([splitAddress(job.dropoffAddress).title, job.dropoffArea]);
+  const subtitle = eventType === JobEventType.DROPPED_OFF ? [...dropoffNames].join(', ') : formatRoute(job);
   return (
     <NavigationHeader variant="close" title={t(`photos.titles.${eventType}`)} subtitle={subtitle}>
       {children}

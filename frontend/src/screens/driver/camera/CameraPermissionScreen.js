@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, EmptyState, ListCard, Row, ScrollScreen, Typography } from '../../../components/ui';
 import { useAdapters } from '../../../context/AdaptersContext';
@@ -28,7 +28,9 @@ function DeniedContent({ eventType }) {
                 {index + 1}
               </Typography>
             </View>
-            <Typography style={styles.stepText}>{t(`camera.steps.${name}`)}</Typography>
+            <Typography style={styles.stepText}>
+              <Trans i18nKey={`camera.steps.${name}`} components={{ bold: <Typography variant="bodySemibold" /> }} />
+            </Typography>
           </Row>
         ))}
       </ListCard>

@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   stampText: { flexShrink: 1 },
-  frame: { flex: 1 },
+  frame: { height: '68%', marginTop: 'auto' },
   corner: {
     position: 'absolute',
     width: 36,

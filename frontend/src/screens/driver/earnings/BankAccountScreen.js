@@ -1,4 +1,4 @@
-import { payoutAccountSchema } from '@kerbline/domain';
+import { normalizeIban, payoutAccountSchema } from '@kerbline/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -61,6 +61,11 @@ export function BankAccountScreen() {
   });
   const { form, submitForm } = apiForm;
 
+  // Grouping while the user types would move the caret.
+  function groupIban() {
+    form.setValue('iban', normalizeIban(form.getValues('iban')).replace(/.{4}(?=.)/g, '$& '));
+  }
+
   return (
     <FormScreen apiForm={apiForm} title={t('bank.title')} submitLabel={t('bank.save')}>
       <CurrentAccount />
@@ -83,6 +88,7 @@ export function BankAccountScreen() {
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        onBlur={groupIban}
         onSubmit={submitForm}
       />
       <Column gap="md" style={styles.notes}>

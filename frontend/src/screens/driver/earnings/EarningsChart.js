@@ -6,7 +6,10 @@ import { createThemedStyles, SPACING } from '../../../theme';
 
 const MAX_BAR_HEIGHT = 60;
 const MIN_BAR_HEIGHT = 2;
-const LABEL_WIDTH = 88;
+const LABEL_WIDTH = 120;
+
+// A label of up to this length fits into the card's padding when it is centred on an outer bar.
+const MAX_CENTERED_LABEL_LENGTH = 5;
 
 // How many characters of labels fit across the chart on the narrowest phone.
 const LABEL_CHARACTER_CAPACITY = 28;
@@ -16,15 +19,24 @@ function getLabelSpan(text, barCount) {
   return Math.ceil((text.length * barCount) / LABEL_CHARACTER_CAPACITY);
 }
 
-function ChartLabel({ text, isCurrent }) {
+/** A long label near an edge extends inwards from its bar. */
+function getLabelAlignment(text, barIndex, barCount) {
+  const overhang = text.length > MAX_CENTERED_LABEL_LENGTH ? (getLabelSpan(text, barCount) - 1) / 2 : 0;
+  if (barIndex < overhang) {
+    return 'left';
+  }
+  return barCount - 1 - barIndex < overhang ? 'right' : 'center';
+}
+
+function ChartLabel({ text, align = 'center', isCurrent }) {
   const styles = useStyles();
   return (
     <Typography
       variant={isCurrent ? 'captionSemibold' : 'caption'}
       color={isCurrent ? 'primaryText' : 'textSecondary'}
-      align="center"
+      align={align}
       allowFontScaling={false}
-      style={styles.label}
+      style={[styles.label, styles[align]]}
     >
       {text}
     </Typography>
@@ -57,7 +69,11 @@ export function EarningsChart({ bars, currency }) {
       {bars.map(({ date, label, amount, isCurrent }, index) => (
         <View key={date} style={styles.column}>
           {amount > 0 && amountIndexes.includes(index) && (
-            <ChartLabel text={formatBarAmount(amount)} isCurrent={isCurrent} />
+            <ChartLabel
+              text={formatBarAmount(amount)}
+              align={getLabelAlignment(formatBarAmount(amount), index, bars.length)}
+              isCurrent={isCurrent}
+            />
           )}
           <View
             style={[
@@ -78,6 +94,8 @@ const useStyles = createThemedStyles((colors) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 0, paddingVertical: SPACING.sm },
   column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   label: { width: LABEL_WIDTH, height: 16 },
+  left: { alignSelf: 'flex-start' },
+  right: { alignSelf: 'flex-end' },
   bar: { width: '60%', maxWidth: 24, borderRadius: 5, backgroundColor: colors.accentMuted },
   currentBar: { backgroundColor: colors.primaryText },
   emptyBar: { backgroundColor: colors.progressTrack },

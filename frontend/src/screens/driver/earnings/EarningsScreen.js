@@ -39,6 +39,20 @@ function CompletedJobItem({ job, now }) {
   );
 }
 
+function CompletedJobsHeader({ earnings, today }) {
+  const { t } = useTranslation();
+  const todayAmounts = earnings.series.week
+    .filter(({ date }) => date === today)
+    .map(({ amount, currency }) => formatAmount(amount, currency));
+
+  return (
+    <SectionHeader
+      title={t('earnings.completedJobs')}
+      detail={todayAmounts.length > 0 && `${t('time.today')} ${joinDetails(...todayAmounts)}`}
+    />
+  );
+}
+
 function EarningsSkeleton() {
   return (
     <ListSkeleton rowCount={2}>
@@ -52,6 +66,7 @@ function EarningsSkeleton() {
 export function EarningsScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useServerNow();
+  const today = getLocalDate(now, getDeviceTimeZone());
   const earningsQuery = useEarnings();
   const jobsQuery = useCompletedJobs();
   const header = (
@@ -81,8 +96,8 @@ export function EarningsScreen({ navigation }) {
         onRefresh={() => Promise.all([earningsQuery.refetch(), jobsQuery.refetch()])}
       >
         <ConnectivityBanner query={earningsQuery} />
-        <EarningsOverview earnings={earningsQuery.data} today={getLocalDate(now, getDeviceTimeZone())} />
-        <SectionHeader title={t('earnings.completedJobs')} />
+        <EarningsOverview earnings={earningsQuery.data} today={today} />
+        <CompletedJobsHeader earnings={earningsQuery.data} today={today} />
       </PagedCardList>
     </Screen>
   );

@@ -66,8 +66,14 @@ export function FeeSheet({ job, onClose }) {
 
   const hasFee = job.fee > 0;
   const footer = (
-    <Row gap="md">
-      <Button variant="outline" label={t('common.cancel')} isDisabled={isBusy} onPress={onClose} />
+    <Row gap="md" isWrapping>
+      <Button
+        variant="outline"
+        label={t('common.cancel')}
+        isDisabled={isBusy}
+        style={styles.cancelButton}
+        onPress={onClose}
+      />
       <Button
         icon={hasFee ? 'lock-closed' : undefined}
         label={hasFee ? t('take.pay', { fee }) : t('take.confirmTake')}
@@ -91,5 +97,6 @@ export function FeeSheet({ job, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  payButton: { flex: 1 },
+  cancelButton: { flexGrow: 1 },
+  payButton: { flexGrow: 4, flexShrink: 1 },
 });

@@ -1,9 +1,9 @@
 import { JobStatus } from '@kerbline/domain';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import {
   EvidencePhotoList,
+  getPoolRibbonTone,
   JobNotes,
   JobStatusBadge,
   JobTimeline,
@@ -12,45 +12,50 @@ import {
   TripFacts,
 } from '../../../components/job';
 import { RouteMap } from '../../../components/map';
-import {
-  Column,
-  ConnectivityBanner,
-  IconButton,
-  Row,
-  Typography,
-  useScreenInsets,
-  useScrollProps,
-} from '../../../components/ui';
+import { Column, ConnectivityBanner, Row, Typography, useScreenInsets, useScrollProps } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatDuration, joinDetails } from '../../../i18n/format';
 import { formatPickupTime, formatPosterName, formatRouteDistance } from '../../../i18n/formatJob';
-import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
+import { CONTROL_HEIGHT, createThemedStyles, RADIUS, SPACING } from '../../../theme';
 import { EarningsBreakdown } from './EarningsBreakdown';
+import { JobDetailHeader } from './JobDetailHeader';
 import { TakeJobFooter } from './TakeJobFooter';
 
-const MAP_HEIGHT_RATIO = 0.4;
+const MAP_HEIGHT_RATIO = 0.43;
+const RIBBON_HEIGHT = 42;
 const LABEL_HEIGHT = 56;
 const BACK_BUTTON_CLEARANCE = 128;
 
 /** An open job that a driver can take, or a finished one, read-only. `notice` is shown above its details. */
 export function JobDetailScreen({ job, query, notice }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const insets = useScreenInsets();
   const { height } = useWindowDimensions();
-  const { refreshControl } = useScrollProps({ onRefresh: query.refetch });
+  const { refreshControl } = useScrollProps({ onRefresh: query.refetch, progressViewOffset: insets.top });
   const now = useServerNow();
+  const [isMapScrolledAway, setIsMapScrolledAway] = useState(false);
   const isOpen = job.status === JobStatus.OPEN;
+  const bottomInsetStyle = { paddingBottom: insets.bottom };
+  const mapHeight = height * MAP_HEIGHT_RATIO - (getPoolRibbonTone(job) ? RIBBON_HEIGHT : 0);
+
+  function handleScroll({ nativeEvent }) {
+    setIsMapScrolledAway(nativeEvent.contentOffset.y > mapHeight - RADIUS.sheet - insets.top - CONTROL_HEIGHT);
+  }
 
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <ScrollView refreshControl={refreshControl}>
+    <View style={[styles.screen, isOpen && bottomInsetStyle]}>
+      <ScrollView
+        contentContainerStyle={!isOpen && bottomInsetStyle}
+        tabIndex={0}
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+      >
         <RouteMap
           job={job}
           padding={{ top: insets.top + LABEL_HEIGHT, bottom: RADIUS.sheet + LABEL_HEIGHT, left: BACK_BUTTON_CLEARANCE }}
           attributionInset={RADIUS.sheet}
-          style={{ height: height * MAP_HEIGHT_RATIO }}
+          style={{ height: mapHeight }}
         />
         <View style={styles.sheet}>
           <PoolRibbon job={job} style={styles.ribbon} />
@@ -77,13 +82,7 @@ export function JobDetailScreen({ job, query, notice }) {
           </Column>
         </View>
       </ScrollView>
-      <IconButton
-        variant="floating"
-        icon="chevron-back"
-        label={t('common.back')}
-        style={[styles.backButton, { top: insets.top + SPACING.xs }]}
-        onPress={navigation.goBack}
-      />
+      <JobDetailHeader title={formatPickupTime(job, now)} isOpaque={isMapScrolledAway} />
       {isOpen && <TakeJobFooter job={job} now={now} />}
     </View>
   );
@@ -101,5 +100,4 @@ const useStyles = createThemedStyles((colors) => ({
   ribbon: { paddingVertical: SPACING.md },
   details: { padding: SPACING.lg, paddingTop: 20 },
   title: { flexShrink: 1 },
-  backButton: { position: 'absolute', left: SPACING.lg },
 }));

@@ -2,7 +2,7 @@ import { findOverlappingJob, getTakeError } from '@kerbline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SubmitButton } from '../../../components/form';
 import { Button } from '../../../components/ui';
 import { useActiveJobs } from '../../../hooks/useDriverJobs';
@@ -14,7 +14,7 @@ import { formatAmount, formatDeadline } from '../../../i18n/format';
 import { endOffer } from '../../../services/jobApi';
 import { queryKeys } from '../../../services/queryKeys';
 import { showErrorToast } from '../../../services/toasts';
-import { SPACING } from '../../../theme';
+import { createThemedStyles, SPACING } from '../../../theme';
 import { useOpenFeeSheet } from './FeeSheetProvider';
 
 function describeTakeError(errorCode, { job, driver, driverJobs }) {
@@ -61,6 +61,7 @@ function DeclineOfferButton({ job }) {
 export function TakeJobFooter({ job, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const openFeeSheet = useOpenFeeSheet();
   const isOnline = useIsOnline();
   const driver = useCurrentUser();
@@ -83,6 +84,6 @@ export function TakeJobFooter({ job, now }) {
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border },
+}));

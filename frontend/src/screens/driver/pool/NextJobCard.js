@@ -46,7 +46,7 @@ export function NextJobCard({ now }) {
           <Typography variant="heading3" color="onGradient">
             {formatTime(job.pickupAt, job.tz)}
           </Typography>
-          <Typography variant="stopTitle" color="onGradient" style={styles.route}>
+          <Typography variant="stopTitle" color="onGradient" numberOfLines={3} style={styles.route}>
             {formatRoute(job)}
           </Typography>
           <Icon name="chevron-forward" size={18} color="onGradient" />

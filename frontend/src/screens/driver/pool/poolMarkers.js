@@ -25,7 +25,9 @@ function buildPinMarker(pin, selectedJob, onPinPress) {
     anchor: { x: 0.5, y: 1 },
     zIndex: Z_INDEX_BY_VARIANT[variant],
     label:
-      count > 1 ? joinDetails(i18n.t('job.jobCount', { count }), job.pickupArea) : joinDetails(price, formatRoute(job)),
+      count > 1
+        ? joinDetails(`${price} +${count - 1}`, i18n.t('job.jobCount', { count }), job.pickupArea)
+        : joinDetails(price, formatRoute(job)),
     element: <PricePin price={price} otherJobCount={count - 1} variant={variant} />,
     onPress: () => onPinPress(pin),
   };

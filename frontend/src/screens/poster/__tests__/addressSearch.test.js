@@ -25,7 +25,7 @@ async function renderAddressSearch(resultsByQuery = {}, nearestPlace = buildPlac
       'GET /places/nearest': nearestPlace,
     },
   });
-  await pressButton('Pickup');
+  await pressButton(/^Pickup:/);
   return app;
 }
 
@@ -136,7 +136,7 @@ test('takes the time zone from the position of the pin', async () => {
   await movePin(app, { lat: 36.86, lng: 31.05 });
   await pressButton('Use this address');
 
-  expect(await screen.findByRole('button', { name: 'Time in Istanbul' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Time in Istanbul/ })).toBeOnTheScreen();
 });
 
 test('names a pin without a typed address after the nearest place', async () => {

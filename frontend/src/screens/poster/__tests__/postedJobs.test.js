@@ -32,13 +32,13 @@ async function searchJobs(text) {
 test('shows the count of each tab', async () => {
   await renderPostedJobs({ assigned: [buildTakenJob(), buildTakenJob()] });
 
-  expect(await screen.findByRole('tab', { name: 'Assigned, 2' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: '2 Assigned' })).toBeOnTheScreen();
 });
 
 test('shows the status, driver, plate and last update of an assigned job', async () => {
   await renderPostedJobs({ assigned: [buildTakenJob({ updatedAt: '2027-01-09T08:00:00Z' })] });
 
-  await pressControl('tab', /^Assigned/);
+  await pressControl('tab', /Assigned$/);
 
   const card = await screen.findByRole('button', { name: /Luke Borg/ });
   expect(card).toHaveTextContent(/Not confirmed.*Luke Borg.*KLY 482.*Updated 3 days ago/);
@@ -47,12 +47,12 @@ test('shows the status, driver, plate and last update of an assigned job', async
 test('moves a job to Assigned when a driver takes it', async () => {
   const job = buildJob({ passengerName: 'Helen Ashworth' });
   const { api, hub } = await renderPostedJobs({ open: [job] });
-  await screen.findByRole('tab', { name: 'Open, 1' });
+  await screen.findByRole('tab', { name: '1 Open' });
   api.routes[LIST_ROUTE] = createListHandler({ assigned: [buildTakenJob({ id: job.id })] });
 
   await hub.emitEvent('jobChanged', { jobId: job.id, version: 2, job: null, isParticipant: true });
 
-  expect(await screen.findByRole('tab', { name: 'Assigned, 1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: '1 Assigned' })).toBeOnTheScreen();
 });
 
 test('sums up the jobs that need attention', async () => {

@@ -41,6 +41,7 @@ export function AmountFields({ form, isFeeLocked }) {
         <TextField
           {...getInputProps('earnings', earnings)}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => feeInputRef.current.focus()}
         />
         <TextField {...getInputProps('fee', fee)} ref={feeInputRef} enterKeyHint="done" readOnly={isFeeLocked} />

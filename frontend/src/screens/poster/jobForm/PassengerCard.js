@@ -14,7 +14,13 @@ function VehicleClassField({ form, isLocked }) {
   const { value, onChange, error } = useSectionField(form, 'vehicleClass');
   return (
     <>
-      <VehicleClassSelector value={value} isDisabled={isLocked} style={styles.selector} onChange={onChange} />
+      <VehicleClassSelector
+        isOnSurface
+        value={value}
+        isDisabled={isLocked}
+        style={styles.selector}
+        onChange={onChange}
+      />
       <CellError message={error} />
     </>
   );

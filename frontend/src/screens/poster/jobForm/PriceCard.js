@@ -48,6 +48,7 @@ function PaymentMethodField({ form, isLocked }) {
           {t('jobForm.paidBy')}
         </Typography>
         <SegmentedControl
+          isOnSurface
           value={field.value}
           onChange={field.onChange}
           label={t('jobForm.paidBy')}

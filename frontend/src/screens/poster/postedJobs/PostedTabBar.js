@@ -16,7 +16,7 @@ export function PostedTabBar({ selectedTab, counts, onSelect }) {
       <Touchable
         key={tab}
         role="tab"
-        aria-label={counts ? `${label}, ${counts[tab]}` : label}
+        aria-label={counts ? `${counts[tab]} ${label}` : label}
         aria-selected={isSelected}
         style={[styles.tab, isSelected && styles.selectedTab]}
         onPress={() => onSelect(tab)}

@@ -36,6 +36,7 @@ function DelayPresets({ form, job }) {
   const { pickupAt } = parsePickupTimeInput(input, job.tz);
   return (
     <SegmentedControl
+      isOnSurface
       label={t('transfer.delay.presets')}
       options={PRESET_DELAYS_MINUTES.map((value) => ({ value, label: `+${formatDuration(value)}` }))}
       value={Math.ceil(getMinutesBetween(job.pickupAt, pickupAt))}

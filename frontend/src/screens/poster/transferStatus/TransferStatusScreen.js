@@ -40,7 +40,7 @@ export function TransferStatusScreen({ job, query }) {
   const notice = findStatusNotice(job, now);
   const isNarrow = useIsNarrowLayout();
 
-  const statusBadge = <JobStatusBadge status={job.status} />;
+  const statusBadge = <JobStatusBadge isOutlined status={job.status} />;
   const header = (
     <NavigationHeader title={formatPickupTime(job, now)} subtitle={formatRoute(job)}>
       {!isNarrow && statusBadge}

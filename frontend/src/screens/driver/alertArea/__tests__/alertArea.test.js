@@ -24,7 +24,7 @@ test('saves the chosen place and radius', async () => {
   const app = await renderAlertArea();
   await pressControl('switch', 'Alert me to new jobs');
 
-  await pressButton('Centre of your area');
+  await pressButton(/^Centre of your area/);
   await fillField('Airport, hotel or address', 'sliema');
   await pressButton(SLIEMA.address);
   await pressControl('radio', '50 km');

@@ -18,7 +18,7 @@ test('shows the card of a job when its price pin is pressed', async () => {
 
 test('steps through the jobs that share a pickup', async () => {
   await renderMap({ 'GET /pool': buildPage([buildJob({ dropoffArea: 'Mdina' }), buildJob({ dropoffArea: 'Qawra' })]) });
-  await pressButton('2 jobs · Malta Airport');
+  await pressButton(/2 jobs · Malta Airport/);
 
   await pressButton('Next job · 1 of 2');
 
@@ -30,5 +30,5 @@ test('includes the jobs of later pages', async () => {
     'GET /pool': ({ params }) => buildPage([buildJob()], { nextCursor: params.cursor ? null : 'second-page' }),
   });
 
-  expect(await screen.findByRole('button', { name: '2 jobs · Malta Airport' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /2 jobs · Malta Airport/ })).toBeOnTheScreen();
 });

@@ -66,10 +66,10 @@ export async function movePin({ adapters }, center) {
 }
 
 export async function fillJobForm(app, { date = '2027-01-13', time = '14:30', earnings = '65', fee = '15' } = {}) {
-  await pressButton('Pickup');
+  await pressButton(/^Pickup:/);
   await pressButton(TERMINAL.address);
-  await pressButton('Drop-off');
-  await pressButton(HOTEL.address);
+  await pressButton(/^Drop-off:/);
+  await pressButton(new RegExp(`^${HOTEL.address}`));
   await choosePickupTime(app, date, time);
   await fillField('Passenger name', 'Helen Ashworth');
   await fillField('Earnings', earnings);
