@@ -1,10 +1,10 @@
 import { fetchDriverJobsPage, fetchPoolPage } from './jobListRepository.js';
 import { countJobsByAttentionReason, countJobsByTab, fetchPostedJobsPage } from './postedJobRepository.js';
-import { Relation, toJobView, toPoolView } from './visibility.js';
+import { convertPoolRow, Relation, toJobView } from './visibility.js';
 
 export async function listPool({ database, clock }, driverId, filters) {
   const { items, nextCursor } = await fetchPoolPage(database, driverId, { ...filters, after: clock.now() });
-  return { items: items.map(toPoolView), nextCursor };
+  return { items: items.map(convertPoolRow), nextCursor };
 }
 
 export async function listDriverJobs({ database }, driverId, filters) {

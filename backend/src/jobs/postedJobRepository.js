@@ -35,17 +35,17 @@ function buildAttentionSortKey(now) {
   return { field: 'attentionRank', expression, schema: z.int() };
 }
 
-/** Keeps the poster's jobs that contain every word of `search`. */
-function filterPostedJobs(query, posterId, search = '') {
-  let filteredQuery = query.where('posterId', '=', posterId);
+/** Selects the poster's jobs that contain every word of `search`. MySQL scans bytes faster than characters. */
+function selectPostedJobs(database, posterId, search = '') {
+  let query = database.selectFrom('jobs').where('posterId', '=', posterId);
   for (const word of foldText(search).match(/\S+/g) ?? []) {
-    filteredQuery = filteredQuery.where(sql`INSTR(searchText, ${word})`, '>', 0);
+    query = query.where(sql`INSTR(CAST(searchText AS BINARY), CAST(${word} AS BINARY))`, '>', 0);
   }
-  return filteredQuery;
+  return query;
 }
 
-export function fetchPostedJobsPage(database, posterId, { tab, search, now, cursor, limit }) {
-  const postedJobsQuery = filterPostedJobs(selectJobsWithParties(database), posterId, search);
+function fetchPostedIdsPage(database, posterId, { tab, search, now, cursor, limit }) {
+  const postedJobsQuery = selectPostedJobs(database, posterId, search).select(['id', 'pickupAt']);
   const query = postedJobsQuery.where('status', 'in', STATUSES_BY_POSTED_TAB[tab]);
   const page = { cursor, limit, order: NEWEST_FIRST_TABS.includes(tab) ? 'desc' : 'asc' };
   if (!RANKED_TABS.includes(tab)) {
@@ -55,8 +55,16 @@ export function fetchPostedJobsPage(database, posterId, { tab, search, now, curs
   return fetchPage(query.select(rankKey.expression.as(rankKey.field)), [rankKey, ...PICKUP_SORT_KEYS], page);
 }
 
+/** Selects the ids first, so that a search scans the index alone and reads only the rows that match. */
+export async function fetchPostedJobsPage(database, posterId, filters) {
+  const { items, nextCursor } = await fetchPostedIdsPage(database, posterId, filters);
+  const ids = items.map(({ id }) => id);
+  const jobs = ids.length > 0 ? await selectJobsWithParties(database).where('jobs.id', 'in', ids).execute() : [];
+  return { items: ids.map((id) => jobs.find((job) => job.id === id)), nextCursor };
+}
+
 export async function countJobsByTab(database, posterId, search) {
-  const rows = await filterPostedJobs(database.selectFrom('jobs'), posterId, search)
+  const rows = await selectPostedJobs(database, posterId, search)
     .select(['status', database.fn.countAll().as('jobCount')])
     .groupBy('status')
     .execute();
@@ -72,7 +80,7 @@ export function countJobsByAttentionReason(database, posterId, now) {
   const counts = Object.entries(conditions).map(([reason, condition]) =>
     sql`COUNT(CASE WHEN ${condition} THEN 1 END)`.as(reason),
   );
-  return filterPostedJobs(database.selectFrom('jobs'), posterId)
+  return selectPostedJobs(database, posterId)
     .where((builder) => builder.or(Object.values(conditions)))
     .select(counts)
     .executeTakeFirst();

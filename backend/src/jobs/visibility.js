@@ -44,11 +44,20 @@ function isParticipant(relation) {
   return relation === Relation.POSTER || relation === Relation.ASSIGNED_DRIVER;
 }
 
+function getConvertedFields(job) {
+  return {
+    isDistanceApproximate: Boolean(job.isDistanceApproximate),
+    poster: { displayName: job.posterName, companyName: job.posterCompanyName },
+  };
+}
+
 export function toPoolView(job) {
-  const view = pickFields(job, PUBLIC_JOB_FIELDS);
-  view.isDistanceApproximate = Boolean(job.isDistanceApproximate);
-  view.poster = { displayName: job.posterName, companyName: job.posterCompanyName };
-  return view;
+  return Object.assign(pickFields(job, PUBLIC_JOB_FIELDS), getConvertedFields(job));
+}
+
+/** Turns a row of fetchPoolPage into its view. That row has public columns only, so it needs no copy. */
+export function convertPoolRow(row) {
+  return Object.assign(row, getConvertedFields(row));
 }
 
 function toParticipantView(job, isPoster) {
