@@ -1,7 +1,7 @@
 import { MS_PER_SECOND } from '@kerbline/domain';
 import { CompiledQuery, Kysely, MysqlDialect, sql } from 'kysely';
 import { createPool } from 'mysql2';
-import { ACQUIRE_TIMEOUT_CODE, addPoolTimeouts, QUERY_TIMEOUT_CODE } from './poolTimeouts.js';
+import { addPoolTimeouts, TIMEOUT_ERROR_CODE } from './poolTimeouts.js';
 
 const CONNECTION_LIMIT = 10;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -14,8 +14,7 @@ const SERVER_IDLE_TIMEOUT_FACTOR = 6;
 const SET_ISOLATION_LEVEL = CompiledQuery.raw('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED');
 
 const TRANSIENT_ERROR_CODES = [
-  ACQUIRE_TIMEOUT_CODE,
-  QUERY_TIMEOUT_CODE,
+  TIMEOUT_ERROR_CODE,
   'ER_CON_COUNT_ERROR',
   'ER_LOCK_DEADLOCK',
   'ER_LOCK_WAIT_TIMEOUT',

@@ -1,16 +1,22 @@
-// mysql2 has no default query timeout, and waits for a free connection without limit.
+// mysql2 waits for a free connection without limit, and its query timeout keeps a timer after a connection is lost.
 
-export const QUERY_TIMEOUT_CODE = 'PROTOCOL_SEQUENCE_TIMEOUT';
-export const ACQUIRE_TIMEOUT_CODE = 'POOL_ACQUIRE_TIMEOUT';
+export const TIMEOUT_ERROR_CODE = 'DATABASE_TIMEOUT';
+
+function createTimeoutError(message) {
+  return Object.assign(new Error(message), { code: TIMEOUT_ERROR_CODE });
+}
 
 function addQueryTimeout(connection, timeoutMs) {
   return {
     query(sql, values, callback) {
-      connection.query({ sql, values, timeout: timeoutMs }, (error, result) => {
+      const timer = setTimeout(() => {
         // The connection would otherwise return to the pool while it still waits for this result.
-        if (error?.code === QUERY_TIMEOUT_CODE) {
-          connection.destroy();
-        }
+        connection.destroy();
+        callback(createTimeoutError(`The database did not respond to a query within ${timeoutMs} ms`));
+      }, timeoutMs);
+
+      connection.query(sql, values, (error, result) => {
+        clearTimeout(timer);
         callback(error, result);
       });
     },
@@ -22,8 +28,7 @@ function acquireConnection(pool, timeoutMs, callback) {
   let hasTimedOut = false;
   const timer = setTimeout(() => {
     hasTimedOut = true;
-    const error = new Error(`No database connection was available within ${timeoutMs} ms`);
-    callback(Object.assign(error, { code: ACQUIRE_TIMEOUT_CODE }));
+    callback(createTimeoutError(`No database connection was available within ${timeoutMs} ms`));
   }, timeoutMs);
 
   pool.getConnection((error, connection) => {

@@ -17,7 +17,7 @@ import { startStripeStub } from '../../__tests__/support/stripeStub.js';
 import { startTcpProxy } from '../../__tests__/support/tcpProxy.js';
 import { createTestContext, startExtraInstance } from '../../__tests__/support/testContext.js';
 import { findJobForUpdate } from '../../jobs/jobRepository.js';
-import { connectDatabaseWithTimeout, isTransientDatabaseError } from '../connection.js';
+import { connectDatabaseWithTimeout, isDatabaseReachable, isTransientDatabaseError } from '../connection.js';
 import { runTransaction } from '../transaction.js';
 
 // A loaded machine can exceed the short timeout by itself, so the tests that use it retry what must succeed.
@@ -82,6 +82,21 @@ test('releases a job that an instance had locked when it lost its network', asyn
   }, RECOVERY_WAIT_OPTIONS);
 });
 
+test('leaves no timer for a query whose connection dropped', async (t) => {
+  const countTimers = () => process.getActiveResourcesInfo().filter((type) => type === 'Timeout').length;
+  const initialTimerCount = countTimers();
+  const proxy = await startTcpProxy(t, context.databaseUrl, 3306);
+  const database = connectDatabaseWithTimeout(proxy.url, LONG_TIMEOUT_MS);
+  await isDatabaseReachable(database);
+  proxy.traffic.once('request', () => proxy.setAvailable(false));
+
+  const isReachable = await isDatabaseReachable(database);
+  await database.destroy();
+
+  assert.equal(isReachable, false);
+  assert.ok(countTimers() <= initialTimerCount);
+});
+
 async function startProxiedSystem(t) {
   const stripe = await startStripeStub(t);
   const { instance, proxy } = await startProxiedInstance(t, LONG_TIMEOUT_MS, { fee: createStubbedFeeGateway(stripe) });
@@ -90,6 +105,8 @@ async function startProxiedSystem(t) {
   const acknowledgedWrites = [];
   return {
     ...instance,
+    // The test's own queries bypass the proxy.
+    database: context.database,
     stripe,
     acknowledgedWrites,
     proxies: [proxy],

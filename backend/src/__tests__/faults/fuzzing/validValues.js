@@ -45,6 +45,8 @@ export async function createValidValueSource(context) {
 
   async function arrangeJob(status, user) {
     await deleteJobRows(context.database);
+    // An earlier request may have changed the vehicle.
+    await context.sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle() });
     const { job } = await createTransfer(context, status, { poster, driver });
     return { user, pathId: job.id, version: job.version };
   }
