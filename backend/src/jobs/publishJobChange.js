@@ -34,9 +34,12 @@ export async function publishJobChange({ database, now, afterCommit }, job, prev
   });
 }
 
-/** Tells the poster and the driver `driverId` of a location, photo or late stage, which leaves the version unchanged. */
+/**
+ * Tells the poster and the driver `driverId` of a location, photo or late stage, which leaves the version unchanged.
+ * No list shows these, so the event omits `isParticipant`, on which the app refetches its lists.
+ */
 export async function publishDriverActivity({ database, clock, eventBus }, jobId, driverId) {
   const job = await findJob(database, jobId);
   const poolView = await findPoolView(database, job, clock.now());
-  publishEvent(eventBus, job, { job: poolView, isParticipant: true }, { userIds: [job.posterId, driverId] });
+  publishEvent(eventBus, job, { job: poolView }, { userIds: [job.posterId, driverId] });
 }

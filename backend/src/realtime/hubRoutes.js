@@ -2,6 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { ServiceUnavailableError } from '../http/errors.js';
 import { createHub } from './createHub.js';
 
+/** An upgrade sends no HTTP response. While attached, the response and its request would live as long as the socket. */
+async function detachResponse(request, reply) {
+  if (request.ws) {
+    reply.raw.detachSocket(request.socket);
+  }
+}
+
+/** The listener that @fastify/websocket adds would also keep the request in memory. */
+function replaceErrorListener(socket) {
+  socket.removeAllListeners('error').on('error', () => socket.terminate());
+}
+
 export function registerHubRoutes(app, { eventBus }) {
   const hub = createHub(eventBus);
   app.addHook('onClose', async () => hub.close());
@@ -21,10 +33,13 @@ export function registerHubRoutes(app, { eventBus }) {
     availableTransports: [{ transport: 'WebSockets', transferFormats: ['Text'] }],
   }));
 
-  // An upgrade response has none of helmet's headers, but each socket would keep them in memory.
-  app.get(
-    '/hubs/jobs',
-    { websocket: true, helmet: false, config: { acceptsQueryToken: true }, preHandler: assertEventBusConnected },
-    (socket, request) => hub.addConnection(socket, request.user),
-  );
+  app.get('/hubs/jobs', {
+    websocket: true,
+    config: { acceptsQueryToken: true },
+    preHandler: [assertEventBusConnected, detachResponse],
+    handler: (socket, request) => {
+      replaceErrorListener(socket);
+      hub.addConnection(socket, request.user);
+    },
+  });
 }

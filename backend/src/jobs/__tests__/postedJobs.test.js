@@ -70,6 +70,12 @@ for (const search of ['YILMAZ', 'yılmaz elif', 'km101', 'KM 101', 'mellieha']) 
   });
 }
 
+test('finds a passenger whose name is not in the Latin script', async () => {
+  const { job, poster } = await createTransfer(context, 'open', { passengerName: 'Мария Иванова' });
+
+  assert.deepEqual(await fetchListIds(context, poster, LIST_URL, { search: 'иванова' }), [job.id]);
+});
+
 test('treats a percent sign in the search text literally, also in the tab counts', async () => {
   const { poster } = await createTransfer(context, 'open');
 

@@ -87,7 +87,7 @@ for (const sendActivity of [sendLocation, uploadPhoto]) {
 
     await sendActivity(context, driver, job);
 
-    const expectedChange = { jobId: job.id, version: job.version, job: null, isParticipant: true };
+    const expectedChange = { jobId: job.id, version: job.version, job: null };
     assert.deepEqual(await client.readEvents('jobChanged'), [expectedChange]);
   });
 }
@@ -158,6 +158,26 @@ test('sends a burst of events as one frame, in order', async () => {
     (await client.readFrame()).flatMap((message) => message.arguments),
     [1, 2, 3],
   );
+});
+
+test("keeps a user's own event in order among broadcasts", async () => {
+  const driver = await registerDriver(context);
+  const client = await connectToHub(context, driver);
+
+  context.eventBus.publish(BusTopic.HUB_EVENT, { target: 'jobChanged', payload: 1, excludedUserIds: [] });
+  context.eventBus.publish(BusTopic.HUB_EVENT, { target: 'jobChanged', payload: 2, userIds: [driver.id] });
+  context.eventBus.publish(BusTopic.HUB_EVENT, { target: 'jobChanged', payload: 3, excludedUserIds: [] });
+
+  assert.deepEqual(await client.readEvents('jobChanged'), [1, 2, 3]);
+});
+
+test('closes a socket that sends an oversized frame', async () => {
+  const client = await connectNewDriver();
+
+  client.socket.send('x'.repeat(5000));
+
+  const [closeCode] = await client.closed;
+  assert.equal(closeCode, 1009);
 });
 
 test('refuses a socket with an unknown token', async () => {
