@@ -50,7 +50,7 @@ test('6. a job that is confirmed in time is not released', async () => {
   const job = await createTakenJob(context);
   await launchApp(context, { user: context.driver });
   await pressButton(/YOUR NEXT JOB/);
-  await pressButton("I'm arriving");
+  await pressButton('I’m arriving');
   await screen.findByRole('button', { name: 'En route' });
 
   await runMonitorBeforePickup(job, 59);

@@ -25,7 +25,7 @@ describe('2. after a driver pays the fee with a test card', () => {
     await launchApp(context, { user: context.driver });
     await openCardSheet();
     await pressButton('Pay with Visa 4242');
-    await screen.findByRole('button', { name: "I'm arriving" });
+    await screen.findByRole('button', { name: 'I’m arriving' });
   });
 
   test('the job is taken', async () => {

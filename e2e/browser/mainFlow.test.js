@@ -61,7 +61,7 @@ describe('main flow', () => {
   });
 
   test("the agency follows the driver's stages", async () => {
-    for (const name of ["I'm arriving", 'En route', 'Passenger picked up']) {
+    for (const name of ['I’m arriving', 'En route', 'Passenger picked up']) {
       await clickButton(driverPage, name);
     }
 

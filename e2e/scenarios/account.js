@@ -31,9 +31,9 @@ export const ACCOUNT_SCENARIOS = {
     const { driver } = await arrangeJob(backend, { stage: 'taken', leadMinutes: 85 });
     await phone.startApp(driver);
     await phone.pressButtons(/^Notifications/);
-    await captureState('notifications-reminder', "I'm arriving");
+    await captureState('notifications-reminder', 'I’m arriving');
     await phone.setOffline(true);
-    await phone.pressButtons("I'm arriving");
+    await phone.pressButtons('I’m arriving');
     await captureState('notifications-confirmation-unsent', 'Not confirmed yet');
     await phone.startApp(demoDriver);
     await phone.setOffline(false);

@@ -10,7 +10,7 @@ export const ACTIVE_JOB_SCENARIOS = {
     await captureState('active-notifications-denied', 'Notifications are off');
     await phone.setPermission('notifications', 'granted');
     await phone.setOffline(true);
-    await phone.pressButtons("I'm arriving");
+    await phone.pressButtons('I’m arriving');
     await captureState('active-confirmation-unsent', 'Not confirmed yet');
     await phone.setOffline(false);
     await captureState('active-confirmed', 'This shares your location');
@@ -34,7 +34,7 @@ export const ACTIVE_JOB_SCENARIOS = {
     await phone.pressButtons('Report problem/cancel');
     await phone.selectOption('I need to cancel');
     await phone.fillFields({ 'Why are you cancelling?': 'I am unwell.' });
-    await captureState('release-reason', "won't be refunded");
+    await captureState('release-reason', 'won’t be refunded');
     await phone.pressButtons('Release job');
     await captureState('release-confirmation', 'Release this job?');
     await phone.pressButtons('Yes, release it');
@@ -51,7 +51,7 @@ export const ACTIVE_JOB_SCENARIOS = {
     await captureState('active-call', 'Who do you want to call?');
     await phone.closeSheet();
     await phone.setPosition({ lat: job.pickupLat, lng: job.pickupLng });
-    await phone.pressButtons("I'm at the pickup");
+    await phone.pressButtons('I’m at the pickup');
     await captureState('active-waiting', 'Waiting since');
     await phone.setPermission('location', 'denied');
     await phone.scrollToText('Location is off');

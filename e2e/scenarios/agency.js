@@ -5,7 +5,7 @@ export const AGENCY_SCENARIOS = {
     await phone.startApp(demoAgency);
     await captureState('posted-open', 'No driver yet');
     await phone.selectTab(/In progress$/);
-    await captureState('posted-in-progress', "Passenger didn't show");
+    await captureState('posted-in-progress', 'Passenger didn’t show');
     await phone.pressButtons('Search');
     await phone.fillFields({ 'Passenger, flight or address': 'Zurich' });
     await captureState('posted-no-match', 'No jobs match');
@@ -37,8 +37,8 @@ export const AGENCY_SCENARIOS = {
     await phone.pressButtons(/^Offer to/);
     await captureState('new-job-offer', 'Nadia Grech');
     await phone.selectOption('Nadia Grech');
-    await phone.scrollToText("can't take this job");
-    await captureState('new-job-optional-fields', "can't take this job");
+    await phone.scrollToText('can’t take this job');
+    await captureState('new-job-optional-fields', 'can’t take this job');
   },
 
   'address-pin': async ({ phone, demoAgency, captureState }) => {

@@ -3,7 +3,7 @@ export const AUTH_SCENARIOS = {
     await phone.fillFields({ Email: 'luke.borg@example.com', Password: 'wrong-password' });
     await captureState('sign-in', 'Forgot password?');
     await phone.pressButtons('Sign in');
-    await captureState('sign-in-refused', "don't match");
+    await captureState('sign-in-rejected', 'don’t match');
   },
 
   registration: async ({ phone, captureState }) => {

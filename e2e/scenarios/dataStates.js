@@ -19,7 +19,7 @@ export const DATA_STATE_SCENARIOS = {
 
   error: async (context) => {
     await context.phone.failRequests(LIST_PATHS);
-    await captureDriverTabs(context, 'error', "This didn't load");
+    await captureDriverTabs(context, 'error', 'This didn’t load');
   },
 
   empty: async (context) => {
@@ -34,7 +34,7 @@ export const DATA_STATE_SCENARIOS = {
     await phone.pressButtons('Back');
     await phone.setOffline(true);
     await phone.selectTab(/Done$/);
-    await captureState('posted-not-cached', "This isn't saved on your phone");
+    await captureState('posted-not-cached', 'This isn’t saved on your phone');
   },
 
   launch: async ({ phone, backend, captureState }) => {

@@ -2,6 +2,7 @@ import { getDropoffPoint } from '@kerbline/domain';
 import { arrangeJob } from './support/arrangeJob.js';
 
 const UPLOAD_PATH = /\/evidence$/;
+const RETRY_TIMEOUT_MS = 60_000;
 const RETURN_JOB_FIELDS = {
   pickupAddress: "Marina Court Hotel, Vjal Portomaso, St Julian's",
   pickupArea: "St Julian's",
@@ -18,7 +19,9 @@ const RETURN_JOB_FIELDS = {
 
 /** Skips the delays between the attempts of an upload. */
 async function skipUploadRetries({ page }) {
+  const signal = AbortSignal.timeout(RETRY_TIMEOUT_MS);
   while (!(await page.getByRole('button', { name: 'Retry' }).isVisible())) {
+    signal.throwIfAborted();
     await page.clock.fastForward('00:05');
   }
 }
@@ -56,14 +59,14 @@ export const EVIDENCE_SCENARIOS = {
     await phone.setOffline(false);
     await captureState('photo-uploading', 'Uploading your photo');
     await skipUploadRetries(phone);
-    await captureState('photo-failed', "A photo didn't send");
+    await captureState('photo-failed', 'A photo didn’t send');
   },
 
   'problem-report': async ({ phone, backend, captureState }) => {
     const { job, driver } = await arrangeJob(backend, { stage: 'at_pickup', leadMinutes: -10 });
     await phone.openJob(driver, job);
     await phone.pressButtons('Report problem/cancel');
-    await phone.selectOption("Passenger didn't show");
+    await phone.selectOption('Passenger didn’t show');
     await phone.fillFields({ 'Details (optional)': 'At Arrivals. No answer on the phone.' });
     await phone.pressButtons('Take photo', 'Shutter', 'Use photo');
     await captureState('problem-report', '1 added');

@@ -1,5 +1,5 @@
 // A scenario drives the app through related states, and calls `captureState(stateName, expectedText)` in each.
-// The screenshots and the accessibility test run the same scenarios. None changes the demo accounts.
+// The screenshots and the accessibility test run the same scenarios. None changes a demo job or profile.
 import { ACCOUNT_SCENARIOS } from './account.js';
 import { ACTIVE_JOB_SCENARIOS } from './activeJob.js';
 import { AGENCY_SCENARIOS } from './agency.js';

@@ -7,10 +7,10 @@ export const POOL_SCENARIOS = {
     await captureState('pool-map', 'Map of pickups');
     await phone.selectOption('List');
     await phone.setOffline(true);
-    await captureState('pool-offline', "You're offline");
+    await captureState('pool-offline', 'You’re offline');
     await phone.failRequests(/^\/pool/);
     await phone.setOffline(false);
-    await captureState('pool-refresh-failed', "Couldn't refresh");
+    await captureState('pool-refresh-failed', 'Couldn’t refresh');
   },
 
   'pool-date-filter': async ({ phone, demoDriver, captureState }) => {
@@ -32,6 +32,6 @@ export const POOL_SCENARIOS = {
     await phone.setPermission('location', 'granted');
     await phone.holdPosition();
     await phone.selectOption('Within 10 km');
-    await captureState('filter-locating', /Finding your location|Couldn't find your location/);
+    await captureState('filter-locating', /Finding your location|Couldn’t find your location/);
   },
 };

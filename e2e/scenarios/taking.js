@@ -48,7 +48,7 @@ export const TAKING_SCENARIOS = {
     await captureState('fee-paying', 'Take this job for free');
   },
 
-  'take-job-refusals': async ({ phone, backend, demoDriver, captureState }) => {
+  'take-job-ineligible': async ({ phone, backend, demoDriver, captureState }) => {
     const { job, driver } = await arrangeJob(backend, { leadMinutes: 200 });
     await phone.openJob(await backend.registerUser(), job);
     await captureState('job-needs-vehicle', 'Add your vehicle before');

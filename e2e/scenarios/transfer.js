@@ -34,7 +34,7 @@ export const TRANSFER_SCENARIOS = {
     await phone.selectTab(/In progress$/);
     await phone.pressButtons(/Location mismatch at pickup/);
     await captureState('transfer-on-board', 'Last location');
-    await phone.pressButtons('Back', /Passenger didn't show/);
+    await phone.pressButtons('Back', /Passenger didn’t show/);
     await captureState('transfer-problem', 'They can resume the job');
     await phone.scrollToText('Evidence');
     await captureState('transfer-evidence', 'Evidence');

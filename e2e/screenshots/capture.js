@@ -1,5 +1,5 @@
 // Captures the app's states into screenshots/VARIANT/STATE.png, and fails if a layout is broken in any of them.
-// Usage: npm run screenshots -- [SCENARIO_NAME_PART...] [--variant NAME]... [--contact-sheets]
+// Usage: npm run screenshots -- [SCENARIO_NAME_PART...] [--variant NAME]... [--all-variants] [--contact-sheets]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { SCENARIOS } from '../scenarios/index.js';
@@ -15,23 +15,25 @@ const CONTACT_SHEET_DIRECTORY = 'docs/images';
 const { values: options, positionals: nameParts } = parseArgs({
   allowPositionals: true,
   options: {
-    variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) },
+    variant: { type: 'string', multiple: true, default: ['light', 'dark'] },
+    'all-variants': { type: 'boolean' },
     'contact-sheets': { type: 'boolean' },
   },
 });
+const variantNames = options['all-variants'] ? Object.keys(VARIANTS) : options.variant;
 const scenarioNames = Object.keys(SCENARIOS).filter(
   (name) => nameParts.length === 0 || nameParts.some((part) => name.includes(part)),
 );
 if (scenarioNames.length === 0) {
   throw new Error(`No scenario matches "${nameParts}". The scenarios are ${Object.keys(SCENARIOS).join(', ')}.`);
 }
-if (!options.variant.every((name) => name in VARIANTS)) {
-  throw new Error(`Unknown variant in "${options.variant}". The variants are ${Object.keys(VARIANTS).join(', ')}.`);
+if (!variantNames.every((name) => name in VARIANTS)) {
+  throw new Error(`Unknown variant in "${variantNames}". The variants are ${Object.keys(VARIANTS).join(', ')}.`);
 }
 
 async function captureVariants(phone, stateName) {
   const problems = [];
-  for (const variantName of options.variant) {
+  for (const variantName of variantNames) {
     await applyVariant(phone, VARIANTS[variantName]);
     await phone.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`) });
     problems.push(...(await listLayoutProblems(phone.page)).map((problem) => `${variantName}: ${problem}`));

@@ -85,14 +85,14 @@ function inspectLayout(root) {
   const texts = elements.filter(
     ({ firstChild }) => firstChild?.data?.trim() && !firstChild.parentElement.matches('textarea'),
   );
-  const crampedAreas = elements
+  const undersizedAreas = elements
     .filter(isScrollArea)
     .filter((area) => !area.matches('textarea'))
     .filter(({ clientHeight, scrollHeight }) => clientHeight < Math.min(scrollHeight, MIN_SCROLL_AREA_HEIGHT));
 
   return [
     ...texts.map(measureText).flatMap(listTextProblems),
-    ...crampedAreas.map(({ clientHeight }) => `A scroll area is only ${clientHeight} dp high`),
+    ...undersizedAreas.map(({ clientHeight }) => `A scroll area is only ${clientHeight} dp high`),
   ];
 }
 

@@ -89,6 +89,7 @@ export function PreviewMapView({ cameraKey, attributionInset = 0, ...mapProps })
       <Typography
         variant="caption"
         color="textSecondary"
+        allowFontScaling={false}
         style={[styles.attribution, { bottom: attributionInset + SPACING.xs, backgroundColor: colors.mapLand }]}
       >
         © OpenStreetMap

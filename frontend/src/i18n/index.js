@@ -1,10 +1,16 @@
 import { Language } from '@kerbline/domain';
+import dayjs from 'dayjs';
 import 'dayjs/locale/tr';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as english from './en';
 import * as turkish from './tr';
+
+// dayjs abbreviates Monday and Saturday as "Pts" and "Cts". Phones use "Pzt" and "Cmt".
+dayjs.extend(updateLocale);
+dayjs.updateLocale(Language.TURKISH, { weekdaysShort: ['Paz', 'Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt'] });
 
 /** Returns the first supported language in the phone's preference list, or English. */
 export function getDeviceLanguage() {

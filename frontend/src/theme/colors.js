@@ -80,7 +80,7 @@ export const DARK_COLORS = {
 
 /** The colour token names of each `tone` that badges, banners and tiles accept. */
 export const TONES = {
-  neutral: { text: 'textSecondary', fill: 'surfaceMuted', border: 'surfaceMuted' },
+  neutral: { text: 'textSecondary', fill: 'surfaceMuted', border: 'progressTrack' },
   primary: { text: 'primaryText', fill: 'primaryFill', border: 'primaryBorder' },
   success: { text: 'successText', fill: 'successFill', border: 'successFill' },
   warning: { text: 'warningText', fill: 'warningFill', border: 'warningBorder' },

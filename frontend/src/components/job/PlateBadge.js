@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { createThemedStyles, SPACING } from '../../theme';
 import { Typography } from '../ui';
 
-export function PlateBadge({ plate }) {
+export function PlateBadge({ plate, style }) {
   const styles = useStyles();
   return (
-    <View style={styles.plate}>
+    <View style={[styles.plate, style]}>
       <Typography variant="monoSmall">{plate}</Typography>
     </View>
   );

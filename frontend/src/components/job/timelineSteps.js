@@ -11,7 +11,7 @@ import {
 import { i18n } from '../../i18n';
 import { formatDate, formatDistance, formatDuration, formatTime, joinDetails } from '../../i18n/format';
 
-const DEFAULT_MARKER = { tone: 'done', icon: 'checkmark' };
+const DEFAULT_MARKER = { tone: 'done', icon: 'checkmark-sharp' };
 
 const MARKERS_BY_EVENT_TYPE = {
   [JobEventType.EDITED]: { tone: 'neutral', icon: 'pencil' },

@@ -9,7 +9,7 @@ import { Typography } from './Typography';
  *
  *   <Badge tone="success" icon="cash-outline" label="Cash" />
  */
-export function Badge({ label, tone = 'neutral', icon, isOutlined, style }) {
+export function Badge({ label, tone = 'neutral', icon, isOutlined, allowFontScaling, style }) {
   const { colors } = useTheme();
   const { text, fill, border } = TONES[tone];
   return (
@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'neutral', icon, isOutlined, style }) {
       style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[isOutlined ? border : fill] }, style]}
     >
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Typography variant="captionSemibold" color={text} style={styles.label}>
+      <Typography variant="captionSemibold" color={text} allowFontScaling={allowFontScaling} style={styles.label}>
         {label}
       </Typography>
     </Row>

@@ -28,7 +28,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
       onPress={onPress}
     >
-      <Icon name={icon} color={text} style={styles.icon} />
+      <Icon name={icon} color={text} style={onPress ? styles.centered : styles.icon} />
       <Column isFlexible style={styles.centered}>
         {Boolean(title) && (
           <Typography variant="bodySemibold" color={text}>

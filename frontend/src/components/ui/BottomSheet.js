@@ -27,9 +27,8 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
   const { translateY, dragHandlers } = useSheetSlide(onClose);
   const isNarrow = useIsNarrowLayout();
 
-  // Above a keyboard, or with large text, fixed parts would leave no room for the content.
-  const isFooterScrolling = useIsKeyboardVisible() && isScrollable;
-  const isHeaderScrolling = isFooterScrolling || (isNarrow && isScrollable);
+  // Above a keyboard, or with large text, a fixed header and footer would hide the consequences of the action.
+  const isFrameScrolling = (useIsKeyboardVisible() || isNarrow) && isScrollable;
   const headerView = (
     <Column gap="xs" style={styles.header}>
       <Typography role="heading" variant="sheetTitle">
@@ -67,18 +66,18 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
         >
           <View {...dragHandlers}>
             <View style={styles.handle} />
-            {!isHeaderScrolling && headerView}
+            {!isFrameScrolling && headerView}
           </View>
           {isScrollable ? (
             <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-              {isHeaderScrolling && headerView}
+              {isFrameScrolling && headerView}
               {contentView}
-              {isFooterScrolling && footerView}
+              {isFrameScrolling && footerView}
             </ScrollView>
           ) : (
             contentView
           )}
-          {!isFooterScrolling && footerView}
+          {!isFrameScrolling && footerView}
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />

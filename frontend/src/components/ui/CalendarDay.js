@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate, joinDetails } from '../../i18n/format';
@@ -7,12 +8,16 @@ import { Typography } from './Typography';
 
 const MAX_DOT_COUNT = 3;
 
+// The `state` prop of react-native-calendars is "today" for the phone's date, even if that is out of range.
+export const DateRangeContext = createContext({});
+
 /** A cell of MonthCalendar. react-native-calendars supplies the props. */
-export function CalendarDay({ date, state, marking = {}, onPress }) {
+export function CalendarDay({ date, marking = {}, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { selected: isSelected = false, dotCount = 0, isPast, description } = marking;
-  const isDisabled = state === 'disabled';
+  const { minDate = date.dateString, maxDate = date.dateString } = useContext(DateRangeContext);
+  const isDisabled = date.dateString < minDate || date.dateString > maxDate;
   const unselectedColor = isPast ? 'textSecondary' : 'text';
 
   return (

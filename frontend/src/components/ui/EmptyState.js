@@ -41,5 +41,5 @@ const useStyles = createThemedStyles((colors) => ({
   actions: { minWidth: 232, maxWidth: '100%', gap: SPACING.xs, marginTop: SPACING.lg },
   compactContainer: { gap: SPACING.xs, paddingVertical: SPACING.md },
   compactTile: { width: 56, height: 56, marginBottom: SPACING.sm, borderRadius: RADIUS.card },
-  compactActions: { marginTop: SPACING.xs },
+  compactActions: { marginTop: SPACING.sm },
 }));

@@ -8,11 +8,20 @@ import { Touchable } from './Touchable';
  *
  *   <IconButton icon="notifications-outline" label="Notifications" count={2} onPress={openInbox} />
  */
-export function IconButton({ icon, label, color = 'text', variant = 'outline', count, style, ...touchableProps }) {
+export function IconButton({
+  icon,
+  iconSize = 22,
+  label,
+  color = 'text',
+  variant = 'outline',
+  count,
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.button, styles[variant], style]} {...touchableProps}>
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
       <CountBadge count={count} style={styles.count} />
     </Touchable>
   );

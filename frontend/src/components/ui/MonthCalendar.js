@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { formatDate } from '../../i18n/format';
 import { SPACING } from '../../theme';
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, DateRangeContext } from './CalendarDay';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Typography } from './Typography';
@@ -46,20 +46,22 @@ function MonthHeader({ month, addMonth }) {
  */
 export function MonthCalendar({ selectedDate, markings, minDate, maxDate, onSelectDate, onMonthChange }) {
   return (
-    <Calendar
-      hideExtraDays
-      firstDay={MONDAY_INDEX}
-      initialDate={selectedDate ?? minDate}
-      minDate={minDate}
-      maxDate={maxDate}
-      markedDates={{ ...markings, [selectedDate]: { ...markings?.[selectedDate], selected: true } }}
-      customHeader={MonthHeader}
-      dayComponent={CalendarDay}
-      theme={CALENDAR_THEME}
-      style={styles.calendar}
-      onDayPress={({ dateString }) => onSelectDate(dateString)}
-      onMonthChange={({ dateString }) => onMonthChange?.(dateString)}
-    />
+    <DateRangeContext value={{ minDate, maxDate }}>
+      <Calendar
+        hideExtraDays
+        firstDay={MONDAY_INDEX}
+        initialDate={selectedDate ?? minDate}
+        minDate={minDate}
+        maxDate={maxDate}
+        markedDates={{ ...markings, [selectedDate]: { ...markings?.[selectedDate], selected: true } }}
+        customHeader={MonthHeader}
+        dayComponent={CalendarDay}
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+        onDayPress={({ dateString }) => onSelectDate(dateString)}
+        onMonthChange={({ dateString }) => onMonthChange?.(dateString)}
+      />
+    </DateRangeContext>
   );
 }
 

@@ -27,7 +27,11 @@ export function Screen({ header, footer, isFullBleed, children }) {
       {header}
       <View style={styles.body}>{children}</View>
       {insets.isInTabs && !footer && !isFullBleed && <TabBarFade height={insets.contentBottom} />}
-      {footer && <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, insets.isInTabs && styles.tabFooter, { paddingBottom: insets.bottom }]}>
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -43,4 +47,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  tabFooter: { backgroundColor: colors.background },
 }));

@@ -14,6 +14,8 @@ import { Column } from './Column';
 import { FieldMessage } from './FieldMessage';
 import { Typography } from './Typography';
 
+const MULTILINE_TEXT_HEIGHT = 88;
+
 /**
  * An input with its label inside the frame and its `error` below. `isFrameless` is for a cell of a card.
  *
@@ -23,12 +25,13 @@ export function TextField({ label, error, trailing, variant = 'input', isFramele
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, name: themeName } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
+  const hasOutline = !isFrameless || isFocused;
 
   // The input extends under the label, so that the whole frame is its touch target.
-  const paddingTop = SPACING.sm + TEXT_VARIANTS.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
-  const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
+  const paddingTop = SPACING.sm + TEXT_VARIANTS.caption.lineHeight * fontScale;
+  const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
 
   function handleBlur() {
     setIsFocused(false);
@@ -38,7 +41,12 @@ export function TextField({ label, error, trailing, variant = 'input', isFramele
   return (
     <Column gap="sm" style={style}>
       <View
-        style={[styles.frame, isFrameless && styles.frameless, isFocused && styles.focused, error && styles.invalid]}
+        style={[
+          styles.frame,
+          isFrameless && styles.frameless,
+          isFocused && styles.focused,
+          error && hasOutline && styles.invalid,
+        ]}
       >
         <Column isFlexible>
           <Typography
@@ -60,7 +68,10 @@ export function TextField({ label, error, trailing, variant = 'input', isFramele
             style={[
               styles.input,
               { fontFamily, fontSize, paddingTop },
-              inputProps.multiline && styles.multiline,
+              inputProps.multiline && [
+                styles.multiline,
+                { lineHeight, minHeight: paddingTop + MULTILINE_TEXT_HEIGHT * fontScale },
+              ],
               inputProps.readOnly && styles.readOnly,
             ]}
             onFocus={() => setIsFocused(true)}
@@ -94,7 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.sm,
     color: colors.text,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   readOnly: { color: colors.textSecondary },
   framelessMessage: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 }));

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { FLOATING_SHADOW, SPACING } from '../../theme';
+import { CONTROL_HEIGHT, FLOATING_SHADOW, SPACING } from '../../theme';
 import { Banner } from './Banner';
 import { useScreenInsets } from './useScreenInsets';
 
@@ -20,10 +20,10 @@ const TOAST_CONFIG = {
   error: (toast) => <ToastBanner tone="danger" icon="alert-circle" toast={toast} />,
 };
 
-/** Displays toasts. The most recently mounted host is used, so each Modal mounts its own. */
+/** Displays toasts below the header's buttons. The most recently mounted host is used, so each Modal mounts its own. */
 export function ToastHost() {
   const insets = useScreenInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + CONTROL_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

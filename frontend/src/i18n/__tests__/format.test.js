@@ -23,6 +23,7 @@ test.each([
   ['tr', '11,2 km', () => formatDistance(11.2)],
   ['tr', '₺1.250,00', () => formatAmount(125000, 'TRY')],
   ['tr', '12 Oca Sal', () => formatDate('2027-01-12')],
+  ['tr', '11 Oca Pzt', () => formatDate('2027-01-11')],
   ['tr', 'SIRADAKİ', () => formatUpperCase('Sıradaki')],
 ])('formats in %s: %s', async (language, expectedText, formatValue) => {
   await i18n.changeLanguage(language);

@@ -16,12 +16,12 @@ export const common = {
   tapToRetry: 'Tap to try again.',
   clearSearch: 'Clear search',
   openSettings: 'Open Settings',
-  offline: "You're offline",
-  offlineSince: "You're offline · updated {{time}}",
-  staleSince: "Couldn't refresh · updated {{time}}",
-  loadFailedTitle: "This didn't load",
+  offline: 'You’re offline',
+  offlineSince: 'You’re offline · updated {{time}}',
+  staleSince: 'Couldn’t refresh · updated {{time}}',
+  loadFailedTitle: 'This didn’t load',
   loadFailedMessage: 'Something went wrong on our side. Try again in a moment.',
-  notCachedMessage: "This isn't saved on your phone. It loads when you reconnect.",
+  notCachedMessage: 'This isn’t saved on your phone. It loads when you reconnect.',
 };
 
 export const tabs = {
@@ -69,9 +69,9 @@ export const form = {
   countrySearch: 'Country or code',
   noCountryTitle: 'No country found',
   noCountryMessage: 'Check the spelling, or type the dialling code.',
-  needsConnection: "You're offline. This needs a connection.",
+  needsConnection: 'You’re offline. This needs a connection.',
   discardTitle: 'Discard your changes?',
-  discardMessage: "What you entered hasn't been saved.",
+  discardMessage: 'What you entered hasn’t been saved.',
   discard: 'Discard changes',
   keepEditing: 'Keep editing',
 };

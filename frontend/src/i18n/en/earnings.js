@@ -42,7 +42,7 @@ export const bank = {
   add: 'Add your bank account',
   current: 'Current account',
   new: 'New account',
-  loadFailed: "Your current account didn't load",
+  loadFailed: 'Your current account didn’t load',
   holder: 'Account holder',
   verified: 'Verified',
   unverified: 'Not verified',
@@ -50,7 +50,7 @@ export const bank = {
   saved: 'Bank account saved',
   notes: {
     card: 'Card earnings are paid to this account. The first payout verifies it.',
-    cash: "Cash stays with you and isn't paid to your IBAN.",
+    cash: 'Cash stays with you and isn’t paid to your IBAN.',
     privacy: 'Once saved, only the last 4 characters are shown.',
   },
 };

@@ -13,7 +13,7 @@ export const job = {
   vehicleClasses: { sedan: 'Sedan', van: 'Van', minibus: 'Minibus', luxury: 'Luxury' },
   paymentMethods: { card: 'Card', cash: 'Cash' },
   reasons: {
-    passenger_no_show: "Passenger didn't show",
+    passenger_no_show: 'Passenger didn’t show',
     vehicle_problem: 'Vehicle problem',
     road_incident: 'Accident or road closed',
     other: 'Other',
@@ -83,7 +83,7 @@ export const evidence = {
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   photoLabel: 'Photo taken at {{time}}',
-  loadFailed: "The photo didn't load",
+  loadFailed: 'The photo didn’t load',
   next: 'Next photo',
   previous: 'Previous photo',
   position: '{{number}} of {{total}}',

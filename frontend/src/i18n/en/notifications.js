@@ -24,14 +24,14 @@ export const notification = {
       poster: 'You were replaced on this job',
     },
     poster: {
-      monitor: "Driver didn't confirm. Back in the pool",
+      monitor: 'Driver didn’t confirm. Back in the pool',
       driver: 'Driver cancelled. Back in the pool',
       poster: 'Driver removed. Back in the pool',
     },
   },
   atRisk: {
     driver: { not_departed: 'Time to leave for the pickup' },
-    poster: { not_departed: "Your driver hasn't left yet", still_open: 'No driver yet' },
+    poster: { not_departed: 'Your driver hasn’t left yet', still_open: 'No driver yet' },
   },
   cancelled: 'Job cancelled',
   problem: 'The driver reported a problem',
@@ -40,7 +40,7 @@ export const notification = {
   fee: {
     paid: 'Fee of {{fee}} paid.',
     refunded: 'Your {{fee}} fee is refunded.',
-    forfeited: "Your {{fee}} fee isn't refunded.",
+    forfeited: 'Your {{fee}} fee isn’t refunded.',
   },
   changedFields: 'Changed: {{fields}}.',
   fields: {

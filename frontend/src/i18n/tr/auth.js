@@ -5,7 +5,7 @@ export const auth = {
   forgotPassword: 'Şifrenizi mi unuttunuz?',
   openRegistration: 'Hesap oluştur',
   registerTitle: 'Hesabınızı oluşturun',
-  roleQuestion: "Kerbline'ı nasıl kullanacaksınız?",
+  roleQuestion: 'Kerbline’ı nasıl kullanacaksınız?',
   roles: { driver: 'Sürücü', agency: 'Acente' },
   roleDescriptions: { driver: 'Kendi aracım var', agency: 'Transfer ilanım var' },
   register: 'Hesabı oluştur',

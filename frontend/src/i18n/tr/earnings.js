@@ -50,7 +50,7 @@ export const bank = {
   saved: 'Banka hesabı kaydedildi',
   notes: {
     card: 'Kart kazançları bu hesaba ödenir. İlk ödeme hesabı doğrular.',
-    cash: "Nakit sizde kalır, IBAN'ınıza ödenmez.",
+    cash: 'Nakit sizde kalır, IBAN’ınıza ödenmez.',
     privacy: 'Kaydettikten sonra yalnızca son 4 karakter gösterilir.',
   },
 };

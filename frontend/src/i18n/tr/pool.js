@@ -18,7 +18,7 @@ export const pool = {
   locationOffTitle: 'Konum kapalı',
   locationOffMessage: 'Ayarları açıp Kerbline için konum izni verin.',
   noPositionTitle: 'Konumunuz bulunamadı',
-  noPositionMessage: "GPS'in açık olduğunu kontrol edip tekrar deneyin.",
+  noPositionMessage: 'GPS’in açık olduğunu kontrol edip tekrar deneyin.',
   locate: 'Konumumu göster',
   useLocation: 'Konumumu kullan',
   offlineMessage: 'Bu liste güncel olmayabilir. Bağlantı gelince yeniden iş alabilirsiniz.',

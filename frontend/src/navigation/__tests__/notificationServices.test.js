@@ -15,7 +15,7 @@ test('cancels the reminders once the backend has the confirmation', async () => 
   const { adapters } = await renderActiveJob(job);
   await waitForReminderCount(adapters, 2);
 
-  await pressButton("I'm arriving");
+  await pressButton('I’m arriving');
 
   await waitForReminderCount(adapters, 0);
 });
@@ -25,9 +25,9 @@ test('keeps the reminders while the confirmation is only queued', async () => {
   await waitForReminderCount(adapters, 2);
   api.isReachable = false;
 
-  await pressButton("I'm arriving");
+  await pressButton('I’m arriving');
 
-  await screen.findByText("You're offline");
+  await screen.findByText('You’re offline');
   expect(adapters.localNotifications.listScheduled()).toHaveLength(2);
 });
 

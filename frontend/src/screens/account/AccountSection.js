@@ -35,7 +35,7 @@ function BankAccountItem() {
     <ListItem
       icon="business-outline"
       title={t('bank.title')}
-      value={account && formatIbanEnding(account)}
+      value={account === null ? t('profile.add') : account && formatIbanEnding(account)}
       onPress={() => navigation.navigate('BankAccount')}
     />
   );

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PlateBadge } from '../../components/job';
 import { IconTile, ListCard, ListItem, SectionHeader } from '../../components/ui';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { joinDetails } from '../../i18n/format';
+import { SPACING } from '../../theme';
 
 const MAX_BADGE_PLATE_LENGTH = 12;
 
@@ -19,7 +21,7 @@ export function VehicleSection({ vehicle }) {
           t('vehicle.seatCount', { count: vehicle.seats }),
           isPlateInSubtitle && vehicle.plate,
         ),
-        trailing: !isPlateInSubtitle && <PlateBadge plate={vehicle.plate} />,
+        trailing: !isPlateInSubtitle && <PlateBadge plate={vehicle.plate} style={styles.plate} />,
       }
     : { title: t('vehicle.add'), subtitle: t('vehicle.addHint') };
   return (
@@ -35,3 +37,7 @@ export function VehicleSection({ vehicle }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  plate: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+});

@@ -1,7 +1,7 @@
 import { Role } from '@kerbline/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, IconTile, RadioIndicator, Row, Typography } from '../../components/ui';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, SPACING } from '../../theme';
 
 const ICONS_BY_ROLE = { [Role.DRIVER]: 'car-outline', [Role.AGENCY]: 'business-outline' };
 
@@ -9,7 +9,7 @@ export function RoleSelector({ value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row gap="md" align="stretch" role="radiogroup" aria-label={t('auth.roleQuestion')}>
+    <Row gap="md" align="stretch" role="radiogroup" aria-label={t('auth.roleQuestion')} style={styles.group}>
       {Object.values(Role).map((role) => (
         <Card
           key={role}
@@ -36,6 +36,7 @@ export function RoleSelector({ value, onChange }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  group: { marginBottom: SPACING.sm },
   option: { flex: 1 },
   selected: { borderColor: colors.primary, boxShadow: `inset 0px 0px 0px 1px ${colors.primary}` },
 }));

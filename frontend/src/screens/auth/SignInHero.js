@@ -24,7 +24,8 @@ function RouteIllustration() {
   );
 }
 
-export function SignInHero() {
+/** `isCompact` omits the illustration, which leaves room for a banner in the form. */
+export function SignInHero({ isCompact }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   return (
@@ -36,7 +37,7 @@ export function SignInHero() {
             Kerbline
           </Typography>
         </Row>
-        {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && <RouteIllustration />}
+        {!isCompact && height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && <RouteIllustration />}
       </View>
       <Column gap="sm">
         <Typography role="heading" variant="display" color="onGradient">

@@ -26,7 +26,7 @@ export function SignInScreen({ navigation }) {
       <LightStatusBar />
       <View style={[styles.statusBarFill, { height: insets.top }]} />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <SignInHero />
+        <SignInHero isCompact={Boolean(errorBanner)} />
         <Column gap="md" style={[styles.form, { paddingBottom: Math.max(insets.bottom, SPACING.xl) }]}>
           {errorBanner}
           <EmailField form={form} nextField="password" />

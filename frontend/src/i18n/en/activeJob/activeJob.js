@@ -1,8 +1,8 @@
 export const activeJob = {
   actions: {
-    arriving: "I'm arriving",
+    arriving: 'I’m arriving',
     en_route: 'En route',
-    at_pickup: "I'm at the pickup",
+    at_pickup: 'I’m at the pickup',
     picked_up: 'Passenger picked up',
     dropped_off: 'Passenger dropped off',
     problem: 'Problem report',
@@ -18,7 +18,7 @@ export const activeJob = {
   eta: 'ETA',
   locating: 'Finding your position…',
   noArrivalTime: 'No arrival time without your location',
-  arrived: "You've arrived",
+  arrived: 'You’ve arrived',
   sharingLocation: 'Sharing location',
   sharingPaused: 'Sharing paused',
   noStreetMap: 'Street map unavailable',
@@ -43,7 +43,7 @@ export const confirmation = {
   minutesLeft: 'min left',
   secondsLeft: 'sec left',
   timeLeft: '{{duration}} left to confirm',
-  consequence: "After {{deadline}} the job returns to the pool and your {{fee}} fee isn't refunded.",
+  consequence: 'After {{deadline}} the job returns to the pool and your {{fee}} fee isn’t refunded.',
   consequenceWithoutFee: 'After {{deadline}} the job returns to the pool.',
   queued: 'Your tap counts only if it reaches us by {{deadline}}. Keep Kerbline open until it sends.',
 };

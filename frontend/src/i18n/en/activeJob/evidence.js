@@ -35,7 +35,7 @@ export const camera = {
   },
   blocked: {
     dropped_off: 'Drop-off stays blocked until you take a photo.',
-    problem: "The report can't be sent until you take a photo.",
+    problem: 'The report can’t be sent until you take a photo.',
   },
   backToJob: 'Back to job',
 };
@@ -47,10 +47,10 @@ export const report = {
   details: 'Details',
   optionalDetails: 'Details (optional)',
   releaseReason: 'Why are you cancelling?',
-  consequence: "{{poster}} is told and can cancel the job. You can resume if it's solved.",
+  consequence: '{{poster}} is told and can cancel the job. You can resume if it’s solved.',
   deadlineStillApplies: 'You still need to resume and confirm by {{deadline}}, or the job returns to the pool.',
   waited: 'The report shows that you waited {{duration}}.',
-  vehicleFee: "If they cancel because of your vehicle, your {{fee}} fee isn't refunded.",
+  vehicleFee: 'If they cancel because of your vehicle, your {{fee}} fee isn’t refunded.',
   chooseReasonHint: 'Choose what happened.',
   photoHint: 'Take a photo to send the report.',
   send: 'Send report',
@@ -59,5 +59,5 @@ export const report = {
   releaseConsequence: 'The job returns to the pool and {{poster}} is told.',
   confirmRelease: 'Yes, release it',
   keepJob: 'Keep the job',
-  feeOutcomes: { refunded: 'Your {{fee}} fee will be refunded', forfeited: "Your {{fee}} fee won't be refunded" },
+  feeOutcomes: { refunded: 'Your {{fee}} fee will be refunded', forfeited: 'Your {{fee}} fee won’t be refunded' },
 };

@@ -22,7 +22,7 @@ export const fleet = {
   emptyMessage: 'Share your invite code. You can then offer a job to one of your drivers before the pool sees it.',
   remove: 'Remove from fleet',
   keep: 'Keep in fleet',
-  removeMessage: "If you remove this driver, you can't offer them jobs. They keep the jobs they have already taken.",
+  removeMessage: 'If you remove this driver, you can’t offer them jobs. They keep the jobs they have already taken.',
 };
 
 export const memberships = {
@@ -31,11 +31,11 @@ export const memberships = {
   join: 'Join fleet',
   joined: 'You joined {{companyName}}',
   yourFleets: 'Your fleets',
-  emptyTitle: "You're not in a fleet",
+  emptyTitle: 'You’re not in a fleet',
   emptyMessage: 'Ask an agency that you work with for its invite code.',
   leave: 'Leave',
   leaveLabel: 'Leave {{companyName}}',
   leaveTitle: 'Leave this fleet?',
-  leaveMessage: "{{companyName}} won't be able to offer you jobs first. You keep the jobs you have already taken.",
+  leaveMessage: '{{companyName}} won’t be able to offer you jobs first. You keep the jobs you have already taken.',
   leaveConfirm: 'Leave fleet',
 };

@@ -13,7 +13,7 @@ export const place = {
   airportHint: 'Move the map to put the pin on the meeting point, such as the terminal exit.',
   townHint: 'This is the town centre. Move the map to put the pin on the meeting point.',
   addressHint: 'Move the map to put the pin on the address.',
-  pinRequired: "The pin isn't placed yet. Move the map to put it on the address.",
+  pinRequired: 'The pin isn’t placed yet. Move the map to put it on the address.',
   near: 'Near {{name}}',
   addressLabel: 'Address that the driver sees',
   useAddress: 'Use this address',

@@ -20,7 +20,7 @@ export const posted = {
   },
   flags: {
     overdue: 'Overdue',
-    atRisk: "Driver hasn't left",
+    atRisk: 'Driver hasn’t left',
     mismatch: { picked_up: 'Location mismatch at pickup', dropped_off: 'Location mismatch at drop-off' },
   },
   empty: {

@@ -45,7 +45,7 @@ export const confirmation = {
   timeLeft: 'Onay için {{duration}} kaldı',
   consequence: '{{deadline}} sonrasında iş havuza döner ve {{fee}} komisyonunuz iade edilmez.',
   consequenceWithoutFee: '{{deadline}} sonrasında iş havuza döner.',
-  queued: "Onayınız ancak {{deadline}} öncesinde bize ulaşırsa geçerli olur. Gönderilene kadar Kerbline'ı açık tutun.",
+  queued: 'Onayınız ancak {{deadline}} öncesinde bize ulaşırsa geçerli olur. Gönderilene kadar Kerbline’ı açık tutun.',
 };
 
 export const jobCompleted = {

@@ -51,9 +51,9 @@ export const permissionNotices = {
 export const queue = {
   unsent_one: '{{count}} güncelleme gönderilmeyi bekliyor',
   unsent_other: '{{count}} güncelleme gönderilmeyi bekliyor',
-  saved: "Bu telefona kaydedildi. Bağlantı gelince Kerbline'ı açın.",
-  sending: "Şimdi gönderiliyor. Kerbline'ı açık tutun.",
-  uploading: "Fotoğrafınız yükleniyor. Kerbline'ı açık tutun.",
+  saved: 'Bu telefona kaydedildi. Bağlantı gelince Kerbline’ı açın.',
+  sending: 'Şimdi gönderiliyor. Kerbline’ı açık tutun.',
+  uploading: 'Fotoğrafınız yükleniyor. Kerbline’ı açık tutun.',
   failedTitle: 'Bir fotoğraf gönderilemedi',
   failedMessage: 'Fotoğraf bu telefonda duruyor. İşin sonraki güncellemeleri o gönderilene kadar bekler.',
   retry: 'Tekrar dene',

@@ -2,7 +2,7 @@ export const fleet = {
   title: 'Filo',
   inviteCode: 'Davet kodu',
   inviteHint: 'Sürücüler filonuza katılmak için bu kodu profillerine girer.',
-  inviteText: "Kerbline'da {{companyName}} filosuna katılın. Profil'de Filolar'ı açıp şu kodu girin: {{inviteCode}}",
+  inviteText: 'Kerbline’da {{companyName}} filosuna katılın. Profil’de Filolar’ı açıp şu kodu girin: {{inviteCode}}',
   copy: 'Kopyala',
   copied: 'Davet kodu kopyalandı',
   share: 'Paylaş',

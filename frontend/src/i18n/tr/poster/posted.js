@@ -8,8 +8,8 @@ export const posted = {
   updated: '{{age}} güncellendi',
   noDriverYet: 'Henüz sürücü yok',
   noDriver: 'Sürücü yok',
-  attention_one: '{{count}} iş ilginizi bekliyor',
-  attention_other: '{{count}} iş ilginizi bekliyor',
+  attention_one: '{{count}} işle ilgilenmelisiniz',
+  attention_other: '{{count}} işle ilgilenmelisiniz',
   attentionCounts: {
     problem_one: '{{count}} sorun',
     problem_other: '{{count}} sorun',

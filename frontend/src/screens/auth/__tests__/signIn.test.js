@@ -30,7 +30,7 @@ test('shows an error and keeps the email after a wrong password', async () => {
 
   await submitCredentials({ ...ACCOUNT, password: 'wrong-password' });
 
-  expect(await screen.findByText(/email and password don't match/)).toBeOnTheScreen();
+  expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(ACCOUNT.email);
 });
 
@@ -49,7 +49,7 @@ test('stores no session when the backend is unreachable', async () => {
 
   await submitCredentials(ACCOUNT);
 
-  expect(await screen.findByText(/Can't reach Kerbline/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Can’t reach Kerbline/)).toBeOnTheScreen();
   expect(await adapters.tokenStore.readSession()).toBeNull();
 });
 

@@ -22,7 +22,7 @@ function CountdownPart({ digits, unit }) {
   return (
     <Row align="baseline">
       <Typography variant={isNarrow ? 'monoLarge' : 'monoDisplay'}>{digits}</Typography>
-      <Typography variant="bodySemibold" color="warningText">
+      <Typography variant="stopTitle" color="warningText">
         {unit}
       </Typography>
     </Row>

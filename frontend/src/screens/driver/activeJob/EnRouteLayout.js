@@ -20,13 +20,14 @@ import { TripStops } from './TripStops';
 import { WaitingTimer } from './WaitingTimer';
 
 // Ends below the waiting timer, and leaves the rest of a tall screen to the map.
-const SHEET_HEIGHT = 372;
+const SHEET_HEIGHT = 384;
 
 function PickupHeader({ job, style, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
+  const { title, subtitle } = splitAddress(job.pickupAddress);
   return (
     <Gradient style={[styles.header, style]} onLayout={onLayout}>
       <IconButton
@@ -41,8 +42,13 @@ function PickupHeader({ job, style, onLayout }) {
           {t('activeJob.enRouteHeading', { time: formatTime(job.pickupAt, job.tz) })}
         </Typography>
         <Typography role="heading" variant={isNarrow ? 'heading3' : 'heading2'} color="onGradient" numberOfLines={2}>
-          {splitAddress(job.pickupAddress).title}
+          {title}
         </Typography>
+        {Boolean(subtitle) && !isNarrow && (
+          <Typography variant="small" color="onGradientSecondary" numberOfLines={1}>
+            {subtitle}
+          </Typography>
+        )}
       </Column>
     </Gradient>
   );
@@ -78,10 +84,10 @@ export function EnRouteLayout({ job, query, stageRecorder, footer }) {
           <StageIndicator job={job} />
           <ArrivalRow job={job} progress={progress} />
           <JobNotices job={job} query={query} />
+          <PermissionNotices job={job} />
           <Divider />
           <PassengerRow job={job} />
           <WaitingTimer job={job} stageRecorder={stageRecorder} />
-          <PermissionNotices job={job} />
           <JobNotes job={job} />
           <TripStops job={job} />
           <JobTimeline job={job} />

@@ -8,6 +8,7 @@ export function TripStops({ job }) {
   return (
     <RouteStops
       job={job}
+      gap={20}
       pickupTrailing={<Typography variant="heading3">{getLocalTime(job.pickupAt, job.tz)}</Typography>}
       dropoffTrailing={
         <Typography variant="small" color="textSecondary" align="right" style={styles.distance}>

@@ -69,7 +69,7 @@ export function BankAccountScreen() {
   return (
     <FormScreen apiForm={apiForm} title={t('bank.title')} submitLabel={t('bank.save')}>
       <CurrentAccount />
-      <SectionHeader title={t('bank.new')} />
+      <SectionHeader title={t('bank.new')} style={styles.newAccountHeader} />
       <FormTextField
         form={form}
         name="holderName"
@@ -106,6 +106,7 @@ export function BankAccountScreen() {
 }
 
 const styles = StyleSheet.create({
+  newAccountHeader: { marginTop: SPACING.lg },
   notes: { marginTop: 'auto', paddingTop: SPACING.md, paddingHorizontal: SPACING.xs },
   note: { flex: 1 },
 });

@@ -3,6 +3,8 @@ import { Column, Gradient, Icon, Row, Typography } from '../../../components/ui'
 import { formatAmount } from '../../../i18n/format';
 import { createThemedStyles, RADIUS, SPACING } from '../../../theme';
 
+const MAX_LARGE_AMOUNT_LENGTH = 11;
+
 function MethodTotal({ icon, label, amount, description }) {
   const styles = useStyles();
   return (
@@ -25,9 +27,10 @@ function MethodTotal({ icon, label, amount, description }) {
 
 export function EarningsSummary({ title, totals: { currency, jobCount, cardNet, cashGross, cashFees } }) {
   const { t } = useTranslation();
+  const total = formatAmount(cardNet + cashGross, currency);
   return (
     <Gradient isCard>
-      <Column>
+      <Column gap="xs">
         <Row justify="space-between" isWrapping>
           <Typography variant="sectionLabel" color="onGradientSecondary">
             {title}
@@ -36,8 +39,8 @@ export function EarningsSummary({ title, totals: { currency, jobCount, cardNet, 
             {t('job.jobCount', { count: jobCount })}
           </Typography>
         </Row>
-        <Typography variant="amountLarge" color="onGradient">
-          {formatAmount(cardNet + cashGross, currency)}
+        <Typography variant={total.length > MAX_LARGE_AMOUNT_LENGTH ? 'amountTotal' : 'amountLarge'} color="onGradient">
+          {total}
         </Typography>
       </Column>
       <Row align="stretch" isWrapping>

@@ -22,7 +22,7 @@ export function CompletionHero({ job, dropoffEvent }) {
       <View style={styles.disc}>
         <ThemeOverride value="light">
           <Icon
-            name={isUnsent ? 'cloud-upload-outline' : 'checkmark'}
+            name={isUnsent ? 'cloud-upload-outline' : 'checkmark-sharp'}
             size={34}
             color={isUnsent ? 'warningText' : 'successText'}
           />

@@ -22,14 +22,23 @@ import { CompletionHero, HERO_OVERLAP } from './CompletionHero';
 
 function EvidenceStatus({ dropoffEvent: { lat, hasLocationMismatch, distanceMeters } }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   if (!Number.isFinite(lat)) {
-    return <FieldMessage tone="neutral" message={t('jobCompleted.sentWithoutLocation')} />;
+    return (
+      <FieldMessage style={styles.evidenceStatus} tone="neutral" message={t('jobCompleted.sentWithoutLocation')} />
+    );
   }
   if (hasLocationMismatch) {
     const distance = formatDistance(distanceMeters / 1000);
-    return <FieldMessage tone="neutral" message={t('jobCompleted.sentWithMismatch', { distance })} />;
+    return (
+      <FieldMessage
+        style={styles.evidenceStatus}
+        tone="neutral"
+        message={t('jobCompleted.sentWithMismatch', { distance })}
+      />
+    );
   }
-  return <FieldMessage tone="success" message={t('jobCompleted.sent')} />;
+  return <FieldMessage style={styles.evidenceStatus} tone="success" message={t('jobCompleted.sent')} />;
 }
 
 function CompletionFooter({ job }) {
@@ -88,6 +97,7 @@ export function JobCompletedScreen({ job }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  evidenceStatus: { paddingHorizontal: 0 },
   statusBarFill: { backgroundColor: colors.gradientStart },
   content: { marginTop: -HERO_OVERLAP, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }));

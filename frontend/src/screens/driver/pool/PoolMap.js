@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { buildRouteLine, FittedMap } from '../../../components/map';
 import { Banner, Column, ConnectivityBanner, useScreenInsets } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { buildJobQueryOptions } from '../../../hooks/useJob';
 import { SPACING } from '../../../theme';
 import { LocateButton } from './LocateButton';
@@ -47,6 +48,7 @@ export function PoolMap({ jobs, query, poolFilters, now, toolbar }) {
   const pins = camera ? listPins(camera, windowSize) : [];
   const selectedJob = jobs.find(({ id }) => id === selectedJobId);
   const lines = useRouteLines(selectedJob);
+  const hasRoomForToolbar = !useIsNarrowLayout() || !selectedJob;
 
   function focusPoints(points) {
     setFocus({ points, filters: poolFilters.filters, sequenceNumber: focus.sequenceNumber + 1 });
@@ -69,7 +71,7 @@ export function PoolMap({ jobs, query, poolFilters, now, toolbar }) {
     <>
       <Column gap="md" style={styles.header}>
         <ConnectivityBanner query={query} />
-        {toolbar}
+        {hasRoomForToolbar && toolbar}
         {query.hasNextPage && query.items.length >= MAX_JOB_COUNT && (
           <Banner tone="neutral" message={t('pool.mapLimit', { limit: MAX_JOB_COUNT })} />
         )}

@@ -1,13 +1,22 @@
 import { Card, Column, Divider, Row, Skeleton, SkeletonGroup } from '../../../components/ui';
 
+function StopSkeleton({ width }) {
+  return (
+    <Row gap="md">
+      <Skeleton width={10} height={10} />
+      <Skeleton width={width} />
+    </Row>
+  );
+}
+
 function CardSkeleton() {
   return (
     <Card>
       <Row gap="md" align="flex-start">
         <Skeleton width={48} />
         <Column isFlexible gap="md">
-          <Skeleton width="80%" />
-          <Skeleton width="60%" />
+          <StopSkeleton width="65%" />
+          <StopSkeleton width="50%" />
         </Column>
         <Column gap="md" align="flex-end">
           <Skeleton width={72} height={20} />

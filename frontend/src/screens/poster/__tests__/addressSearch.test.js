@@ -126,7 +126,7 @@ test('rejects a typed address whose pin was not moved', async () => {
 
   await pressButton('Use this address');
 
-  expect(screen.getByText(/The pin isn't placed yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/The pin isn’t placed yet/)).toBeOnTheScreen();
 });
 
 test('takes the time zone from the position of the pin', async () => {

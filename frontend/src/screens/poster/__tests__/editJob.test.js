@@ -60,7 +60,7 @@ test('rejects lower earnings on a taken job', async () => {
 
   await pressButton('Save changes');
 
-  expect(await screen.findByText(/Earnings can't go down/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Earnings can’t go down/)).toBeOnTheScreen();
 });
 
 test("shows the backend's seat limit under the passenger count", async () => {
@@ -70,7 +70,7 @@ test("shows the backend's seat limit under the passenger count", async () => {
 
   await pressButton('Save changes');
 
-  expect(await screen.findByText(/doesn't have this many seats/)).toBeOnTheScreen();
+  expect(await screen.findByText(/doesn’t have this many seats/)).toBeOnTheScreen();
 });
 
 test('explains a version conflict and keeps the input', async () => {
@@ -99,7 +99,7 @@ test('disables saving once the driver has confirmed', async () => {
 
   await app.updateJob({ status: 'arriving' });
 
-  expect(await screen.findByText(/can't be edited any more/)).toBeOnTheScreen();
+  expect(await screen.findByText(/can’t be edited any more/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
 });
 

@@ -75,7 +75,7 @@ test.each([
 });
 
 test.each([
-  ['a time that DST skips', { date: '2027-03-28', time: '02:30' }, /this time doesn't exist/],
+  ['a time that DST skips', { date: '2027-03-28', time: '02:30' }, /this time doesn’t exist/],
   ['a repeated time without a choice', { date: '2027-10-31', time: '02:30' }, /which of the two times/],
   ['a pickup in under 2 hours', { date: '2027-01-12', time: '11:00' }, /at least 2 hours from now/],
   ['an ambiguous amount', { earnings: '1.250' }, /^Earnings: This could mean thousands or decimals/],
@@ -128,7 +128,7 @@ test("warns when the offered driver's vehicle is in another class", async () => 
   await pressButton(/^Offer to/);
   await pressControl('radio', 'Luke Borg');
 
-  expect(screen.getByText(/Luke Borg can't take this job/)).toBeOnTheScreen();
+  expect(screen.getByText(/Luke Borg can’t take this job/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -67,7 +67,7 @@ test('leads from the attention banner to the job with the problem', async () => 
 
   await pressButton(/1 job needs attention/);
 
-  expect(await screen.findByText("Passenger didn't show")).toBeOnTheScreen();
+  expect(await screen.findByText('Passenger didn’t show')).toBeOnTheScreen();
 });
 
 test('leads to the tab that has a search match', async () => {

@@ -37,7 +37,7 @@ test('states that a vehicle problem forfeits the fee before replacing the driver
 
   await pressButton('Replace driver');
 
-  expect(screen.getByText("Luke Borg doesn't get the €15.00 fee back")).toBeOnTheScreen();
+  expect(screen.getByText('Luke Borg doesn’t get the €15.00 fee back')).toBeOnTheScreen();
 });
 
 test('cancels the job with the reason', async () => {
@@ -70,7 +70,7 @@ test('returns an at-risk job to the pool', async () => {
 
   await screen.findByText('The job is back in the pool');
   expect(app.listEvents()).toMatchObject([
-    { type: 'released_manual', reason: "The driver hasn't left for the pickup" },
+    { type: 'released_manual', reason: 'The driver hasn’t left for the pickup' },
   ]);
 });
 

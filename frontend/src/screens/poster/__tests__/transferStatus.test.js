@@ -13,10 +13,10 @@ test.each([
   ['an urgent job', buildJob({ pickupAt: IN_20_MINUTES, releasedAt: NOW }), 'Back in the pool as Urgent'],
   ['an offer', buildJob({ offeredDriverId: DRIVER_ID, offerExpiresAt: IN_20_MINUTES }), /see it until 10:00/],
   ['an unconfirmed job', buildTakenJob(), /Without a confirmation by 13:30/],
-  ['a job at risk', buildTakenJob({ status: 'arriving', pickupAt: IN_20_MINUTES }), "At risk: Luke Borg hasn't left"],
-  ['a missed pickup', buildTakenJob({ status: 'arriving', pickupAt: BEFORE_NOW }), "Late: Luke Borg hasn't left"],
+  ['a job at risk', buildTakenJob({ status: 'arriving', pickupAt: IN_20_MINUTES }), 'At risk: Luke Borg hasn’t left'],
+  ['a missed pickup', buildTakenJob({ status: 'arriving', pickupAt: BEFORE_NOW }), 'Late: Luke Borg hasn’t left'],
   ['a waiting driver', buildTakenJob({ status: 'en_route', waitingSince: BEFORE_NOW }), 'Waiting at pickup · 8 min'],
-  ['a missing location', buildTakenJob({ status: 'en_route' }), "The driver's location isn't available yet"],
+  ['a missing location', buildTakenJob({ status: 'en_route' }), 'The driver’s location isn’t available yet'],
   ['an estimated distance', buildJob({ isDistanceApproximate: true }), '11.2 km approx.'],
 ])('describes %s', async (description, job, expectedText) => {
   await renderTransferStatus(job);

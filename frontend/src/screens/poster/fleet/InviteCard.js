@@ -62,14 +62,14 @@ export function InviteCard({ inviteCode, companyName }) {
           variant="gradientInset"
           icon="copy-outline"
           label={t('fleet.copy')}
-          style={styles.action}
+          style={styles.copyButton}
           onPress={copyCode}
         />
         <Button
           variant="onGradient"
           icon="share-outline"
           label={t('fleet.share')}
-          style={styles.action}
+          style={styles.shareButton}
           onPress={shareInvite}
         />
       </Row>
@@ -81,5 +81,6 @@ export function InviteCard({ inviteCode, companyName }) {
 const styles = StyleSheet.create({
   newCode: { position: 'absolute', top: 0, right: SPACING.xs },
   actions: { marginTop: SPACING.sm },
-  action: { flexGrow: 1 },
+  copyButton: { flexGrow: 1 },
+  shareButton: { flexGrow: 4 },
 });

@@ -9,6 +9,7 @@ function StepButton({ isDisabled, ...buttonProps }) {
   return (
     <IconButton
       variant="plain"
+      iconSize={26}
       color={isDisabled ? 'inputBorder' : 'primaryText'}
       disabled={isDisabled}
       {...buttonProps}

@@ -34,8 +34,8 @@ function Assignee({ job }) {
     );
   }
   return (
-    <Row style={styles.shrinking}>
-      <Typography variant="smallSemibold" style={styles.shrinking}>
+    <Row isWrapping style={styles.shrinking}>
+      <Typography variant="smallSemibold" numberOfLines={2} style={styles.shrinking}>
         {formatDriverName(job)}
       </Typography>
       {job.driver.plate && <PlateBadge plate={job.driver.plate} />}

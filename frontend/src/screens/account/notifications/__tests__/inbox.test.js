@@ -62,7 +62,7 @@ test('says which details changed', async () => {
 test('confirms a job from its reminder', async () => {
   const { api } = await renderInbox('confirm_reminder');
 
-  await pressButton("I'm arriving");
+  await pressButton('I’m arriving');
 
   await waitFor(() =>
     expect(api.getRequests(`POST /jobs/${job.id}/events`)).toMatchObject([{ body: { type: 'arriving' } }]),
@@ -73,7 +73,7 @@ test('shows an offline confirmation as not confirmed', async () => {
   const { api } = await renderInbox('confirm_reminder');
   api.isReachable = false;
 
-  await pressButton("I'm arriving");
+  await pressButton('I’m arriving');
 
   expect(await screen.findByText('Not confirmed yet')).toBeOnTheScreen();
 });

@@ -20,8 +20,8 @@ const MONITOR_RELEASE = {
 async function confirmOffline() {
   const app = await renderActiveJob(job);
   app.api.isReachable = false;
-  await pressButton("I'm arriving");
-  await screen.findByText("You're offline");
+  await pressButton('I’m arriving');
+  await screen.findByText('You’re offline');
   return app;
 }
 
@@ -46,7 +46,7 @@ test('blocks the confirmation until 24 hours before pickup', async () => {
   await renderActiveJob(buildTakenJob({ pickupAt: '2027-01-14T13:30:00.000Z' }));
 
   expect(await screen.findByText('You can confirm from Wed 13 Jan, 14:30.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: "I'm arriving" })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'I’m arriving' })).toBeDisabled();
 });
 
 test('never shows an offline confirmation as confirmed', async () => {
@@ -71,7 +71,7 @@ test('says that the job was returned to the pool when the confirmation arrives t
 
   await reconnect(app);
 
-  expect(await screen.findByText("I'm arriving: This job was returned to the pool")).toBeOnTheScreen();
+  expect(await screen.findByText('I’m arriving: This job was returned to the pool')).toBeOnTheScreen();
 });
 
 test("says what the monitor's release did to the fee", async () => {
@@ -79,5 +79,5 @@ test("says what the monitor's release did to the fee", async () => {
 
   await changeJob(MONITOR_RELEASE);
 
-  expect(await screen.findByText(/an hour before pickup. Your €15.00 fee isn't refunded/)).toBeOnTheScreen();
+  expect(await screen.findByText(/an hour before pickup. Your €15.00 fee isn’t refunded/)).toBeOnTheScreen();
 });

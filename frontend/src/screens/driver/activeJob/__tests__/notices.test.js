@@ -62,7 +62,7 @@ test('states the refund when the poster cancels', async () => {
 test('says that no reminder can appear when notifications are denied', async () => {
   await renderActiveJob(buildTakenJob(), { permissions: { localNotifications: 'denied' } });
 
-  expect(await screen.findByText("This phone can't remind you before the deadline.")).toBeOnTheScreen();
+  expect(await screen.findByText('This phone can’t remind you before the deadline.')).toBeOnTheScreen();
 });
 
 test('asks for exact alarms when reminders could be late', async () => {

@@ -22,7 +22,7 @@ test('does not advance when the phone cannot store the stage', async () => {
 
   await pressButton('Passenger picked up');
 
-  expect(await screen.findByText(/couldn't be saved on your phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t be saved on your phone/)).toBeOnTheScreen();
   expect(screen.queryByText('On board')).not.toBeOnTheScreen();
 });
 
@@ -38,7 +38,7 @@ test('starts the waiting timer offline', async () => {
   const { api } = await renderActiveJob(job);
   api.isReachable = false;
 
-  await pressButton("I'm at the pickup");
+  await pressButton('I’m at the pickup');
 
   expect(await screen.findByText('Waiting since 09:40')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ test('removes a rejected stage when the driver dismisses it', async () => {
 
   await pressButton('Dismiss');
 
-  await waitFor(() => expect(screen.queryByText("An update wasn't accepted")).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('An update wasn’t accepted')).not.toBeOnTheScreen());
 });
 
 test.each([

@@ -9,6 +9,7 @@ import { useServerNow } from '../../../../hooks/useServerNow';
 import { formatDuration, joinDetails } from '../../../../i18n/format';
 import { formatRouteDistance } from '../../../../i18n/formatJob';
 import { PermissionStatus } from '../../../../services/permissionStatus';
+import { CONTROL_HEIGHT } from '../../../../theme';
 import { NavigationButton } from './NavigationButton';
 
 const ARRIVAL_DISTANCE_KM = 0.1;
@@ -51,11 +52,12 @@ export function ArrivalRow({ job, progress }) {
       <Column isFlexible={!isNarrow}>
         <ArrivalEstimate job={job} progress={progress} />
       </Column>
-      <NavigationButton job={job} isCompact />
+      <NavigationButton job={job} isCompact style={styles.button} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   horizontal: { flexDirection: 'row', alignItems: 'center' },
+  button: { minHeight: CONTROL_HEIGHT },
 });

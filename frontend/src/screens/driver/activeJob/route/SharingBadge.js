@@ -18,6 +18,8 @@ export function SharingBadge({ job, bottomInset = 0 }) {
     <Badge
       tone={isOnline ? 'success' : 'warning'}
       icon="radio-outline"
+      // A wider badge would cover the map's attribution.
+      allowFontScaling={false}
       label={isOnline ? t('activeJob.sharingLocation') : t('activeJob.sharingPaused')}
       style={[styles.badge, { bottom: bottomInset + SPACING.sm }]}
     />

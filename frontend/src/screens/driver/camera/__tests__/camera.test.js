@@ -72,7 +72,7 @@ test('keeps the photo on screen when it cannot be saved', async () => {
 
   await pressButton('Use photo');
 
-  expect(await screen.findByText(/couldn't be saved on your phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t be saved on your phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('The photo you took')).toBeOnTheScreen();
 });
 

@@ -35,7 +35,7 @@ test('shows an unknown code as an inline error', async () => {
 
   await submitInviteCode('WRONG');
 
-  expect(await screen.findByText(/doesn't match a fleet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/doesn’t match a fleet/)).toBeOnTheScreen();
 });
 
 test('leaves a fleet after a confirmation', async () => {
@@ -44,5 +44,5 @@ test('leaves a fleet after a confirmation', async () => {
 
   await pressButton('Leave fleet');
 
-  expect(await screen.findByText("You're not in a fleet")).toBeOnTheScreen();
+  expect(await screen.findByText('You’re not in a fleet')).toBeOnTheScreen();
 });

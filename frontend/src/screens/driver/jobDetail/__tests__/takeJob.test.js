@@ -70,7 +70,7 @@ test('states that taking an urgent job confirms it', async () => {
 
   await pressButton('Take job · fee €15.00');
 
-  expect(await screen.findByText("Taking it confirms you're arriving")).toBeOnTheScreen();
+  expect(await screen.findByText('Taking it confirms you’re arriving')).toBeOnTheScreen();
 });
 
 test('reports the refund although the job disappeared during the payment', async () => {
@@ -95,7 +95,7 @@ test('says that nothing was charged when the job is taken before the payment sta
 
   await openCardSheet();
 
-  expect(await screen.findByText("You haven't been charged")).toBeOnTheScreen();
+  expect(await screen.findByText('You haven’t been charged')).toBeOnTheScreen();
 });
 
 test('keeps checking a payment whose outcome is unknown', async () => {

@@ -39,7 +39,7 @@ test('filters the cached pool while offline', async () => {
 
   await selectFilter('Date', 'Tomorrow');
 
-  await screen.findByText(/You're offline/);
+  await screen.findByText(/You’re offline/);
   expect(screen.getByText('Victoria')).toBeOnTheScreen();
   expect(screen.queryByText('Luqa')).not.toBeOnTheScreen();
 });

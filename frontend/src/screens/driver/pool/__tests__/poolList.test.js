@@ -21,7 +21,7 @@ test('loads the pool on "Try again" after a failure', async () => {
     user,
     routes: { 'GET /pool': () => Promise.reject(new FakeApiError(500, 'internal_error')) },
   });
-  await screen.findByText("This didn't load");
+  await screen.findByText('This didn’t load');
   api.routes['GET /pool'] = buildPage([buildJob({ pickupArea: 'Mdina' })]);
 
   await pressButton('Try again');
@@ -67,6 +67,6 @@ test('starts offline with the cached pool under a banner', async () => {
 
   await renderPool([], { isApiReachable: false, isHubReachable: false });
 
-  expect(await screen.findByText(/You're offline · updated/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You’re offline · updated/)).toBeOnTheScreen();
   expect(screen.getByText('Mdina')).toBeOnTheScreen();
 });

@@ -20,13 +20,13 @@ test('blocks a problem report without a photo', async () => {
 });
 
 test('sends a problem with its reason', async () => {
-  const { backend } = await openReport("Passenger didn't show");
+  const { backend } = await openReport('Passenger didn’t show');
   await fillField('Details (optional)', 'No answer on the phone');
   await takePhoto();
 
   await pressButton('Send report');
 
-  await screen.findByText("Reported · Passenger didn't show");
+  await screen.findByText('Reported · Passenger didn’t show');
   expect(backend.getJob(job.id).events).toMatchObject([
     { type: 'problem', reasonCode: 'passenger_no_show', reason: 'No answer on the phone' },
   ]);
@@ -48,7 +48,7 @@ test('says that the poster does not know of a problem reported offline', async (
 
   await pressButton('Send report');
 
-  expect(await screen.findByText(/Lantern Bay Transfers doesn't know yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Lantern Bay Transfers doesn’t know yet/)).toBeOnTheScreen();
 });
 
 test('warns that a problem does not suspend the confirmation deadline', async () => {
@@ -72,7 +72,7 @@ test('offers no release once the passenger is on board', async () => {
 });
 
 test.each([
-  ['2027-01-12T13:30:00.000Z', "Your €15.00 fee won't be refunded"],
+  ['2027-01-12T13:30:00.000Z', 'Your €15.00 fee won’t be refunded'],
   ['2027-01-14T13:30:00.000Z', 'Your €15.00 fee will be refunded'],
 ])('states the fee outcome before the release of a job at %s', async (pickupAt, expectedText) => {
   await openReport('I need to cancel', buildTakenJob({ pickupAt }));
