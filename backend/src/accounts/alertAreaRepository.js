@@ -1,4 +1,5 @@
 import { MAX_ALERT_RADIUS_KM } from '@kerbline/domain';
+import { sql } from 'kysely';
 import { buildDistanceKm, buildLatitudeBand } from '../database/geoConditions.js';
 
 export function findAlertArea(database, driverId) {
@@ -20,7 +21,9 @@ export async function listAlertedDriverIds(database, point, vehicleClass) {
     .innerJoin('vehicles', 'vehicles.ownerId', 'driverId')
     .innerJoin('users', 'users.id', 'driverId')
     .select('driverId')
+    // The first band is an index range. The second spares most of its rows the distance formula.
     .where(buildLatitudeBand('lat', point, MAX_ALERT_RADIUS_KM))
+    .where(buildLatitudeBand('lat', point, sql.ref('radiusKm')))
     .whereRef(buildDistanceKm('lat', 'lng', point), '<=', 'radiusKm')
     .where('vehicleClass', '=', vehicleClass)
     .where('deletionRequestedAt', 'is', null)

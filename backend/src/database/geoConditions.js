@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_KM } from '@kerbline/domain';
 import { sql } from 'kysely';
 
-const KM_PER_LATITUDE_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;
+const LATITUDE_DEGREES_PER_KM = 180 / (EARTH_RADIUS_KM * Math.PI);
 
 /** The SQL form of the domain's getDistanceKm. MySQL's ST_Distance_Sphere raises an error for longitude -180. */
 export function buildDistanceKm(latColumn, lngColumn, point) {
@@ -11,8 +11,8 @@ export function buildDistanceKm(latColumn, lngColumn, point) {
   return sql`${2 * EARTH_RADIUS_KM} * ASIN(LEAST(1, SQRT(${haversine})))`;
 }
 
-/** A necessary condition for being within `distanceKm` of `point`, which an index can evaluate. */
+/** A cheap necessary condition for being within `distanceKm`, a number or an SQL expression, of `point`. */
 export function buildLatitudeBand(latColumn, point, distanceKm) {
-  const deltaDegrees = distanceKm / KM_PER_LATITUDE_DEGREE;
-  return sql`${sql.ref(latColumn)} BETWEEN ${point.lat - deltaDegrees} AND ${point.lat + deltaDegrees}`;
+  const deltaDegrees = sql`${distanceKm} * ${LATITUDE_DEGREES_PER_KM}`;
+  return sql`${sql.ref(latColumn)} BETWEEN ${point.lat} - ${deltaDegrees} AND ${point.lat} + ${deltaDegrees}`;
 }
