@@ -61,5 +61,8 @@ test('follows the reference rules and keeps the invariants for random commands',
   for (const [name, outcomes] of [...groupBy(system.outcomes, (outcome) => outcome.name)].sort()) {
     t.diagnostic(`${name}: ${outcomes.filter(({ hasSucceeded }) => hasSucceeded).length} of ${outcomes.length}`);
   }
-  assert.partialDeepStrictEqual(system.outcomes, [{ name: 'driver dropped_off', hasSucceeded: true }]);
+  const hasCompletedJob = system.outcomes.some(
+    ({ name, hasSucceeded }) => name === 'driver dropped_off' && hasSucceeded,
+  );
+  assert.ok(hasCompletedJob, `No job was completed within MODEL_COMMAND_COUNT=${MODEL_COMMAND_COUNT} commands`);
 });
