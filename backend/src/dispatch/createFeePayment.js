@@ -44,12 +44,16 @@ async function storePendingPayment(transaction, { driverId, jobId, jobVersion })
 
 /** The customer is stored first, because the processor refuses a repeated intent request whose parameters differ. */
 async function findOrCreateCustomerId(context, driverId) {
-  const { stripeCustomerId } = await findUser(context.database, driverId);
-  if (stripeCustomerId || !context.gateways.fee.createCustomer) {
-    return stripeCustomerId;
+  if (!context.gateways.fee.findOrCreateCustomer) {
+    return null;
   }
-  const customerId = await callFeeGateway(context, (gateway) => gateway.createCustomer(driverId));
-  await updateUser(context.database, driverId, { stripeCustomerId: customerId });
+  const { stripeCustomerId } = await findUser(context.database, driverId);
+  const customerId = await callFeeGateway(context, (gateway) =>
+    gateway.findOrCreateCustomer(driverId, stripeCustomerId),
+  );
+  if (customerId !== stripeCustomerId) {
+    await updateUser(context.database, driverId, { stripeCustomerId: customerId });
+  }
   return customerId;
 }
 

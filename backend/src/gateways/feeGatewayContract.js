@@ -6,7 +6,8 @@
 // cancelIntent(providerIntentId) resolves once the intent can no longer be charged, and rejects if it was charged.
 // refundIntent(providerIntentId) resolves to { isComplete }, which is false while the processor is still refunding.
 //
-// A gateway that saves cards has createCustomer(driverId), which resolves to a customerId, and deleteCustomer(customerId).
+// A gateway that saves cards has findOrCreateCustomer(driverId, storedCustomerId), which resolves to a customerId, and
+// deleteCustomer(customerId).
 // A gateway with webhooks has parseWebhook(bytes, headers), which returns { type, providerIntentId } or null.
 
 export const IntentStatus = Object.freeze({

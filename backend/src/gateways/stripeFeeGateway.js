@@ -45,10 +45,22 @@ function toIntentStatus(intent) {
   }
 }
 
-async function createCustomer(stripe, driverId) {
+function ignoreMissingResource(error) {
+  if (error.code !== 'resource_missing') {
+    throw error;
+  }
+}
+
+/** A stored customer is gone after a deletion in the dashboard, or after a change from test keys to live keys. */
+async function findOrCreateCustomer(stripe, driverId, storedCustomerId) {
+  const storedCustomer =
+    storedCustomerId && (await stripe.customers.retrieve(storedCustomerId).catch(ignoreMissingResource));
+  if (storedCustomer && !storedCustomer.deleted) {
+    return storedCustomer.id;
+  }
   const customer = await stripe.customers.create(
     { metadata: { driverId } },
-    { idempotencyKey: `customer-${driverId}` },
+    { idempotencyKey: `customer-${storedCustomerId ?? driverId}` },
   );
   return customer.id;
 }
@@ -116,13 +128,7 @@ async function refundIntent(stripe, intentId) {
 }
 
 async function deleteCustomer(stripe, customerId) {
-  try {
-    await stripe.customers.del(customerId);
-  } catch (error) {
-    if (error.code !== 'resource_missing') {
-      throw error;
-    }
-  }
+  await stripe.customers.del(customerId).catch(ignoreMissingResource);
 }
 
 function verifyWebhook(stripe, bytes, signature, webhookSecret) {
@@ -147,7 +153,7 @@ export function createStripeFeeGateway({ publishableKey, webhookSecret, ...clien
     confirm: (intentId) => retrieveIntent(stripe, intentId),
     cancelIntent: (intentId) => cancelIntent(stripe, intentId),
     refundIntent: (intentId) => refundIntent(stripe, intentId),
-    createCustomer: (driverId) => createCustomer(stripe, driverId),
+    findOrCreateCustomer: (driverId, storedCustomerId) => findOrCreateCustomer(stripe, driverId, storedCustomerId),
     deleteCustomer: (customerId) => deleteCustomer(stripe, customerId),
 
     parseWebhook(bytes, headers) {

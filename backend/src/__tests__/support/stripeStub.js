@@ -53,6 +53,8 @@ export async function startStripeStub(t) {
 
   const handlers = {
     'POST /v1/customers': () => createObject(state.customers, 'cus'),
+    'GET /v1/customers/:id': ({ id }) =>
+      state.customers.has(id) ? { body: state.customers.get(id) } : buildError('resource_missing', 404),
     'DELETE /v1/customers/:id': ({ id }) =>
       state.customers.delete(id) ? { body: { id, deleted: true } } : buildError('resource_missing', 404),
     'POST /v1/customer_sessions': ({ customer }) => ({ body: { client_secret: `cuss_secret_${customer}` } }),

@@ -130,6 +130,23 @@ test('requests one customer for all payments of a driver', async (t) => {
   assert.equal(stripe.requests.filter(({ url }) => url === '/v1/customers').length, 1);
 });
 
+for (const [description, removeCustomer] of [
+  ['is unknown to Stripe', (customers, id) => customers.delete(id)],
+  ['was deleted in the dashboard', (customers, id) => customers.set(id, { id, deleted: true })],
+]) {
+  test(`replaces a stored customer that ${description}`, async (t) => {
+    const { instance, stripe } = await startStripeInstance(t);
+    const { driver } = await createTransfer(instance, 'taken');
+    const { job } = await createTransfer(instance, 'open', { driver, pickupAt: addMinutes(PICKUP_AT, 120) });
+    const [storedCustomerId] = stripe.state.customers.keys();
+    removeCustomer(stripe.state.customers, storedCustomerId);
+
+    const { body } = await createPayment(instance, driver, job);
+
+    assert.deepEqual(stripe.state.customers.get(body.customerId), { id: body.customerId });
+  });
+}
+
 test('deletes the customer of an anonymised driver', async (t) => {
   const { instance, stripe } = await startStripeInstance(t);
   const { driver } = await createTransfer(instance, 'completed');

@@ -128,7 +128,7 @@ describe('Stripe', () => {
 
   test('deletes a customer idempotently', async (t) => {
     const { gateway, stub } = await setUpStripe(t);
-    const customerId = await gateway.createCustomer('driver-1');
+    const customerId = await gateway.findOrCreateCustomer('driver-1', null);
 
     await gateway.deleteCustomer(customerId);
     await gateway.deleteCustomer(customerId);
