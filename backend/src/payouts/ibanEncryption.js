@@ -28,6 +28,15 @@ export function decryptIban(key, userId, ciphertext) {
   }
 }
 
+export function canDecryptIban(key, userId, ciphertext) {
+  try {
+    decryptIban(key, userId, ciphertext);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Returns a keyed hash that tells whether a user's IBAN has changed, without decrypting it. */
 export function getIbanFingerprint(key, userId, iban) {
   const fingerprintKey = Buffer.from(hkdfSync('sha256', key, userId, 'iban fingerprint', key.length));

@@ -9,6 +9,12 @@ import { listDuePayoutsForUpdate, updatePayouts } from './payoutRepository.js';
 export function markReceived(context, { posterId, currency, amount, through }) {
   return runTransaction(context, async ({ database, now }) => {
     const payouts = await listDuePayoutsForUpdate(database, { posterId, currency, through });
+    if (payouts.length === 0) {
+      throw new Error(
+        `Poster "${posterId}" has no unpaid ${currency} job through ${through.toISOString()}. ` +
+          'The payment is already recorded, or a value differs from its list-due row.',
+      );
+    }
     const dueAmount = payouts.reduce((sum, payout) => sum + payout.amount, 0);
     if (dueAmount !== amount) {
       const [dueText, receivedText] = [dueAmount, amount].map(formatDecimalAmount);

@@ -9,7 +9,7 @@ import {
   recordBatchPayment,
   verifyBatchAccounts,
 } from './batchRepository.js';
-import { decryptIban } from './ibanEncryption.js';
+import { canDecryptIban, decryptIban } from './ibanEncryption.js';
 import { listPayoutAccounts } from './payoutAccountRepository.js';
 import { listFundedPayoutsForUpdate, updatePayouts } from './payoutRepository.js';
 
@@ -22,13 +22,18 @@ async function getBatchForUpdate(database, batchId) {
 }
 
 /**
- * Puts every funded payout whose driver has a bank account in a new batch.
- * Returns `{ batchId, skippedJobCount }`. `batchId` is null if there is nothing to pay.
+ * Puts every funded payout whose driver has a readable bank account in a new batch.
+ * Returns `{ batchId, skippedJobCount, unreadableAccountCount }`. `batchId` is null if there is nothing to pay.
  */
 export function createBatch(context) {
-  return runTransaction(context, async ({ database, now }) => {
+  return runTransaction(context, async ({ config, database, now }) => {
     const fundedPayouts = await listFundedPayoutsForUpdate(database);
-    const accounts = await listPayoutAccounts(database, [...new Set(fundedPayouts.map(({ driverId }) => driverId))]);
+    const driverIds = [...new Set(fundedPayouts.map(({ driverId }) => driverId))];
+    const storedAccounts = await listPayoutAccounts(database, driverIds);
+    // One IBAN from an earlier key would make the whole batch unwritable, and its jobs cannot enter another.
+    const accounts = storedAccounts.filter(({ userId, ibanCiphertext }) =>
+      canDecryptIban(config.ibanEncryptionKey, userId, ibanCiphertext),
+    );
     const payableDriverIds = new Set(accounts.map(({ userId }) => userId));
     const payouts = fundedPayouts.filter(({ driverId }) => payableDriverIds.has(driverId));
     const batchId = payouts.length > 0 ? randomUUID() : null;
@@ -36,11 +41,15 @@ export function createBatch(context) {
       await insertBatch(database, { id: batchId, createdAt: now }, accounts);
       await updatePayouts(database, payouts, { batchId });
     }
-    return { batchId, skippedJobCount: fundedPayouts.length - payouts.length };
+    return {
+      batchId,
+      skippedJobCount: fundedPayouts.length - payouts.length,
+      unreadableAccountCount: storedAccounts.length - accounts.length,
+    };
   });
 }
 
-/** Returns the batch with its `transfers`. This is the only function that decrypts an IBAN. */
+/** Returns the batch with its `transfers`. This is the only function that returns full IBANs. */
 export function readBatch(context, batchId) {
   return runTransaction(context, async ({ config, database }) => {
     const batch = await getBatchForUpdate(database, batchId);

@@ -3,7 +3,6 @@ import { parseArgs } from 'node:util';
 import { CURRENCIES, formatDecimalAmount, idSchema, instantSchema, parseAmount } from '@kerbline/domain';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
-import { toValidationError } from '../http/schemaCompilers.js';
 import { listBatches } from './batchRepository.js';
 import { markReceived } from './markReceived.js';
 import { createBatch, markBatchPaid, readBatch } from './payoutBatches.js';
@@ -16,10 +15,21 @@ const USAGE = `Usage: npm run payouts -- COMMAND
   list-batches
   mark-paid --batch ID`;
 
-const amountSchema = z
-  .string()
-  .transform((text) => parseAmount(text).amount ?? NaN)
-  .pipe(z.int().positive());
+/** Each option's schema, and the description of a valid value for the error message. */
+const OPTIONS = {
+  poster: [idSchema, 'the id in the "poster" column of list-due'],
+  currency: [z.string().toUpperCase().pipe(z.enum(CURRENCIES)), `one of ${CURRENCIES.join(', ')}`],
+  amount: [
+    z
+      .string()
+      .transform((text) => parseAmount(text).amount)
+      .pipe(z.int().positive()),
+    'a positive amount such as 1250.00 or 1.250,00; "1.250" could mean 1.25 or 1250',
+  ],
+  through: [instantSchema, 'the time in the "through" column of list-due, such as 2027-01-08T06:08:00.000Z'],
+  output: [z.string().min(1), 'the path of a new file'],
+  batch: [idSchema, 'an id from list-batches'],
+};
 
 /** `escape_formulas` keeps a name such as "=1+1" text in a spreadsheet. */
 function formatCsv(rows, columns, options) {
@@ -46,9 +56,15 @@ async function writeBatch(context, batchId, outputPath) {
   return `Wrote batch ${batchId} to ${outputPath}. Transfers: ${transfers.length}.${warning}`;
 }
 
+function formatSkipWarning({ skippedJobCount, unreadableAccountCount }) {
+  const jobLine = `\nFunded jobs whose driver has no usable bank account: ${skippedJobCount}.`;
+  const accountLine = `\nAccounts that IBAN_ENCRYPTION_KEY does not decrypt: ${unreadableAccountCount}.`;
+  return (skippedJobCount > 0 ? jobLine : '') + (unreadableAccountCount > 0 ? accountLine : '');
+}
+
 async function exportNewBatch(context, outputPath) {
-  const { batchId, skippedJobCount } = await createBatch(context);
-  const warning = skippedJobCount > 0 ? `\nFunded jobs whose driver has no bank account: ${skippedJobCount}.` : '';
+  const { batchId, ...skipCounts } = await createBatch(context);
+  const warning = formatSkipWarning(skipCounts);
   if (!batchId) {
     return `There is nothing to pay.${warning}`;
   }
@@ -65,31 +81,47 @@ function exportBatch(context, { batch, output }) {
 }
 
 const COMMANDS = [
-  { name: 'list-due', options: {}, run: formatAmountsDue },
+  { name: 'list-due', run: formatAmountsDue },
   {
     name: 'mark-received',
-    options: {
-      poster: idSchema,
-      currency: z.string().toUpperCase().pipe(z.enum(CURRENCIES)),
-      amount: amountSchema,
-      through: instantSchema,
-    },
+    requiredOptions: ['poster', 'currency', 'amount', 'through'],
     run: async (context, { poster, ...payment }) =>
       `Recorded the payment. Funded jobs: ${await markReceived(context, { ...payment, posterId: poster })}.`,
   },
-  { name: 'export', options: { output: z.string().min(1), batch: idSchema.optional() }, run: exportBatch },
+  { name: 'export', requiredOptions: ['output'], optionalOptions: ['batch'], run: exportBatch },
   {
     name: 'list-batches',
-    options: {},
     run: async ({ database }) => formatCsv(await listBatches(database), ['id', 'createdAt', 'paidAt']),
   },
   {
     name: 'mark-paid',
-    options: { batch: idSchema },
+    requiredOptions: ['batch'],
     run: async (context, { batch }) =>
       `Batch ${batch} was paid at ${(await markBatchPaid(context, batch)).toISOString()}.`,
   },
 ];
+
+/** Throws one error that lists every missing or invalid option. */
+function parseOptions({ requiredOptions = [], optionalOptions = [] }, args) {
+  const options = Object.fromEntries(
+    [...requiredOptions, ...optionalOptions].map((name) => [name, { type: 'string' }]),
+  );
+  const texts = parseArgs({ args, options }).values;
+  const values = {};
+  const problems = [];
+  for (const name of new Set([...requiredOptions, ...Object.keys(texts)])) {
+    const [schema, expectation] = OPTIONS[name];
+    const { success, data } = schema.safeParse(texts[name]?.trim());
+    values[name] = data;
+    if (!success) {
+      problems.push(`--${name} is ${name in texts ? 'invalid' : 'missing'}: expected ${expectation}`);
+    }
+  }
+  if (problems.length > 0) {
+    throw new Error([...problems, USAGE].join('\n'));
+  }
+  return values;
+}
 
 /** Runs the command that the command-line arguments name, and returns its output. */
 export async function runPayoutsCommand(context, [commandName, ...args]) {
@@ -97,10 +129,5 @@ export async function runPayoutsCommand(context, [commandName, ...args]) {
   if (!command) {
     throw new Error(USAGE);
   }
-  const options = Object.fromEntries(Object.keys(command.options).map((name) => [name, { type: 'string' }]));
-  const { data, error } = z.object(command.options).safeParse(parseArgs({ args, options }).values);
-  if (error) {
-    throw new Error(`${toValidationError(error).message}\n${USAGE}`);
-  }
-  return command.run(context, data);
+  return command.run(context, parseOptions(command, args));
 }

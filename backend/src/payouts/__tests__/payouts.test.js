@@ -32,6 +32,10 @@ async function createFundedTransfer(accountOverrides) {
   return transfer;
 }
 
+function replaceEncryptionKey(testContext) {
+  return { ...testContext, config: { ibanEncryptionKey: randomBytes(32) } };
+}
+
 test('accepts a pasted IBAN and returns only its mask', async () => {
   const { body } = await savePayoutAccount(context, await registerDriver(context), {
     iban: ' de89 3704 0044 0532 0130 00',
@@ -91,6 +95,24 @@ test('refuses a received amount that differs from the amount due', async () => {
   );
 });
 
+test('explains why an ambiguous amount is refused', async () => {
+  await createTransfer(context, 'completed');
+  const receiptArguments = await buildReceiptArguments(context);
+
+  await assert.rejects(
+    runPayoutsCommand(context, [...receiptArguments, '--amount', '1.250']),
+    /--amount is invalid.*could mean 1\.25 or 1250/,
+  );
+});
+
+test('refuses to record a payment twice', async () => {
+  await createTransfer(context, 'completed');
+  const receiptArguments = await buildReceiptArguments(context);
+  await runPayoutsCommand(context, receiptArguments);
+
+  await assert.rejects(runPayoutsCommand(context, receiptArguments), /already recorded/);
+});
+
 test('exports nothing before the poster has paid', async () => {
   await createPayableTransfer();
 
@@ -127,7 +149,24 @@ test('reports a funded job whose driver has no bank account', async () => {
   await createTransfer(context, 'completed');
   await markFirstRowReceived(context);
 
-  assert.match((await exportBatch(context)).output, /no bank account: 1\./);
+  assert.match((await exportBatch(context)).output, /no usable bank account: 1\./);
+});
+
+test('reports an account that the key does not decrypt', async () => {
+  await createFundedTransfer();
+
+  const { output } = await exportBatch(replaceEncryptionKey(context));
+
+  assert.match(output, /IBAN_ENCRYPTION_KEY does not decrypt: 1\./);
+});
+
+test('leaves a job for a later batch if the key does not decrypt its account', async () => {
+  await createFundedTransfer();
+  await exportBatch(replaceEncryptionKey(context));
+
+  const { lines } = await exportBatch(context);
+
+  assert.equal(lines[1], `Luke Borg,${IBAN},EUR,90.00`);
 });
 
 test('names the stored batch when its file cannot be written', async () => {
@@ -181,5 +220,5 @@ test('does not verify an IBAN that was saved after the export', async () => {
 });
 
 test('names a missing option and prints the usage', async () => {
-  await assert.rejects(runPayoutsCommand(context, ['mark-paid']), /batch: required.*\nUsage/);
+  await assert.rejects(runPayoutsCommand(context, ['mark-paid']), /--batch is missing.*\nUsage/);
 });
