@@ -38,6 +38,8 @@ export async function startSmtpServer(t, options) {
     },
     ...options,
   });
+  // A client that refuses the certificate ends the handshake, which the server reports as an error.
+  smtpServer.on('error', () => {});
   t.after(() => smtpServer.close());
   const firstMail = once(emitter, 'mail').then(([mail]) => mail);
   return { url: `smtp://127.0.0.1:${await listenOnLoopback(smtpServer.server)}`, firstMail };
