@@ -77,7 +77,7 @@ export function NativeMapView({
           <MapCircle key={circle.id} circle={circle} />
         ))}
         {lines.map((line) => (
-          <MapLine key={line.id} line={line} />
+          <MapLine key={line.id} line={line} isGoogle={isGoogle} />
         ))}
         {markers.map((marker) => (
           <MapMarker key={`${marker.id}:${theme.name}`} marker={marker} />
