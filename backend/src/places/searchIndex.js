@@ -84,11 +84,10 @@ export function createSearchIndex(documents) {
     /** Returns `{ place, nameText, isAlias, hasTypo }` for every name that matches `terms` with at most one typo. */
     findMatches(terms) {
       const requiredTerms = getRequiredTerms(terms);
-      let indexes = prominentIndexes.concat(indexesByInitial.get(getInitial(requiredTerms[0])) ?? []);
-      for (const term of requiredTerms) {
-        indexes = fuzzyMatcher.filter(texts, term, indexes);
-      }
-      return indexes
+      const filterBucket = (bucket) =>
+        requiredTerms.reduce((indexes, term) => fuzzyMatcher.filter(texts, term, indexes), bucket);
+      return filterBucket(prominentIndexes)
+        .concat(filterBucket(indexesByInitial.get(getInitial(requiredTerms[0])) ?? []))
         .filter((index) => countTypos(texts[index], requiredTerms) <= 1)
         .map((index) => ({
           place: places[index],
