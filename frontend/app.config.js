@@ -71,7 +71,16 @@ function buildPermissionPlugins(notificationIcon) {
   ];
 }
 
+/** Fails the build of a release bundle that would stop at launch. Expo sets NODE_ENV when it bundles. */
+function checkReleaseApiUrl() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(`A release build needs an https:// EXPO_PUBLIC_API_URL, but it is ${JSON.stringify(apiUrl)}`);
+  }
+}
+
 module.exports = function buildAppConfig({ projectRoot }) {
+  checkReleaseApiUrl();
   // dev/phone uses this configuration from another project root.
   const getAssetPath = (fileName) => `./${path.relative(projectRoot, path.join(__dirname, 'assets', fileName))}`;
   const notificationIcon = getAssetPath('notification-icon.png');
