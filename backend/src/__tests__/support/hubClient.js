@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { on, once } from 'node:events';
 import { WebSocket } from 'ws';
 import { BusTopic } from '../../realtime/eventBus.js';
@@ -25,9 +26,10 @@ export async function openHubSocket(context, user) {
 
   /** Resolves to the payloads of the `target` events since the last call. A marker event ends the wait. */
   async function readEvents(target, { eventBus } = context) {
-    eventBus.publish(BusTopic.HUB_EVENT, { target: 'marker', payload: null, userIds: [user.id] });
+    const markerId = randomUUID();
+    eventBus.publish(BusTopic.HUB_EVENT, { target: 'marker', payload: markerId, userIds: [user.id] });
     const messages = [];
-    while (messages.at(-1)?.target !== 'marker') {
+    while (!messages.some((message) => message.arguments?.[0] === markerId)) {
       messages.push(...(await readFrame()));
     }
     return messages.filter((message) => message.target === target).map((message) => message.arguments[0]);
@@ -40,5 +42,7 @@ export async function connectToHub(context, user) {
   const client = await openHubSocket(context, user);
   client.socket.send(formatRecord({ protocol: 'json', version: 1 }));
   await client.readFrame();
+  // The hub's current batch can still hold events of the test's arrangement.
+  await client.readEvents('marker');
   return client;
 }
