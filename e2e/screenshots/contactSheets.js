@@ -22,7 +22,7 @@ const SCREENSHOTS_BY_SHEET = {
     'light/new-job',
     'light/address-suggestions',
     'light/transfer-on-board',
-    'light/transfer-delay',
+    'light/transfer-problem',
     'light/fleet',
   ],
   dark: ['dark/sign-in', 'dark/pool-map', 'dark/calendar', 'dark/notifications', 'dark/profile'],
@@ -57,7 +57,7 @@ export async function writeContactSheets(screenshotDirectory, outputDirectory) {
     const width = phones.length * (WIDTH + GAP) - GAP;
     await sharp({ create: { width, height: HEIGHT, channels: 4, background: 'transparent' } })
       .composite(phones.map((input, index) => ({ input, left: index * (WIDTH + GAP), top: 0 })))
-      .webp({ quality: 90, smartSubsample: true })
+      .webp({ quality: 85, smartSubsample: true })
       .toFile(path.join(outputDirectory, `${sheetName}.webp`));
   }
 }

@@ -9,6 +9,7 @@ export const VARIANTS = {
   light: LIGHT_VARIANT,
   dark: { ...LIGHT_VARIANT, colorScheme: 'dark' },
   'large-turkish': { ...LIGHT_VARIANT, viewport: { width: 430, height: 932 }, language: 'tr' },
+  medium: { ...LIGHT_VARIANT, viewport: { width: 360, height: 780 } },
   'small-turkish': { ...LIGHT_VARIANT, viewport: SMALL_VIEWPORT, language: 'tr' },
   'small-turkish-130': { ...LIGHT_VARIANT, viewport: SMALL_VIEWPORT, language: 'tr', fontScale: 1.3 },
   'small-130': { ...LIGHT_VARIANT, viewport: SMALL_VIEWPORT, fontScale: 1.3 },

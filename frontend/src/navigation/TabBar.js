@@ -48,6 +48,12 @@ export function TabBar({ state, navigation }) {
   const unreadCount = useUnreadCount();
   const margin = width < NARROW_WINDOW_WIDTH ? SPACING.sm : SPACING.lg;
 
+  function selectTab(key, name) {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: key });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { bottom, left: margin, right: margin }]}>
       {state.routes.map(({ key, name }, index) => (
@@ -56,7 +62,7 @@ export function TabBar({ state, navigation }) {
           name={name}
           isSelected={index === state.index}
           count={name === 'Inbox' ? unreadCount : 0}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => selectTab(key, name)}
         />
       ))}
     </View>

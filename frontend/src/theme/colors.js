@@ -4,7 +4,6 @@ const SHARED_COLORS = {
   gradientInset: '#0A102433',
   photoOverlay: '#0A1024D9',
   mapHighlight: '#6D8AF340',
-  scrim: '#0A1024A3',
   transparent: 'transparent',
 };
 
@@ -12,6 +11,7 @@ export const LIGHT_COLORS = {
   ...SHARED_COLORS,
   background: '#F3F3F6',
   surface: '#FFFFFF',
+  scrim: '#0A1024A3',
   surfaceMuted: '#ECEEF3',
   surfaceSelected: '#FFFFFF',
   controlTrack: '#E2E6EF',
@@ -47,6 +47,7 @@ export const DARK_COLORS = {
   ...SHARED_COLORS,
   background: '#0E1116',
   surface: '#161B22',
+  scrim: '#000000B3',
   surfaceMuted: '#222933',
   surfaceSelected: '#364353',
   controlTrack: '#222933',

@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -26,6 +27,7 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
   const isMotionReduced = useIsMotionReduced();
   const { translateY, dragHandlers } = useSheetSlide(onClose);
   const isNarrow = useIsNarrowLayout();
+  const scrollRef = useRef(null);
 
   // Above a keyboard, or with large text, a fixed header and footer would hide the consequences of the action.
   const isFrameScrolling = (useIsKeyboardVisible() || isNarrow) && isScrollable;
@@ -47,6 +49,7 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
       navigationBarTranslucent
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={() => scrollRef.current?.flashScrollIndicators()}
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
@@ -69,7 +72,13 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
             {!isFrameScrolling && headerView}
           </View>
           {isScrollable ? (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <ScrollView
+              ref={scrollRef}
+              persistentScrollbar
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+            >
               {isFrameScrolling && headerView}
               {contentView}
               {isFrameScrolling && footerView}

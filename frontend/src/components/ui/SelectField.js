@@ -32,6 +32,7 @@ export function SelectField({
     <Column gap="sm" style={style}>
       <Touchable
         aria-label={`${label}: ${value || placeholder}`}
+        accessibilityHint={error}
         style={[styles.field, isFrameless ? styles.frameless : error && styles.invalid]}
         onPress={openPicker}
         {...touchableProps}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import {
   CONTROL_HEIGHT,
   createThemedStyles,
@@ -13,8 +14,6 @@ import {
 import { Column } from './Column';
 import { FieldMessage } from './FieldMessage';
 import { Typography } from './Typography';
-
-const MULTILINE_TEXT_HEIGHT = 88;
 
 /**
  * An input with its label inside the frame and its `error` below. `isFrameless` is for a cell of a card.
@@ -32,6 +31,8 @@ export function TextField({ label, error, trailing, variant = 'input', isFramele
   // The input extends under the label, so that the whole frame is its touch target.
   const paddingTop = SPACING.sm + TEXT_VARIANTS.caption.lineHeight * fontScale;
   const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const lineCount = useIsNarrowLayout() ? 3 : 2;
+  const multilineHeight = paddingTop + lineCount * lineHeight * fontScale + SPACING.md;
 
   function handleBlur() {
     setIsFocused(false);
@@ -60,6 +61,7 @@ export function TextField({ label, error, trailing, variant = 'input', isFramele
           </Typography>
           <TextInput
             aria-label={label}
+            accessibilityHint={error}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             keyboardAppearance={themeName}
             // The number pads of iOS have no return key. React Native adds a button, by default in English.
@@ -68,10 +70,7 @@ export function TextField({ label, error, trailing, variant = 'input', isFramele
             style={[
               styles.input,
               { fontFamily, fontSize, paddingTop },
-              inputProps.multiline && [
-                styles.multiline,
-                { lineHeight, minHeight: paddingTop + MULTILINE_TEXT_HEIGHT * fontScale },
-              ],
+              inputProps.multiline && [styles.multiline, { lineHeight, minHeight: multilineHeight }],
               inputProps.readOnly && styles.readOnly,
             ]}
             onFocus={() => setIsFocused(true)}

@@ -23,7 +23,7 @@ const TOAST_CONFIG = {
 /** Displays toasts below the header's buttons. The most recently mounted host is used, so each Modal mounts its own. */
 export function ToastHost() {
   const insets = useScreenInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + CONTROL_HEIGHT} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + CONTROL_HEIGHT + SPACING.sm} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { Role } from '@kerbline/domain';
 import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { NotificationBell } from '../../components/NotificationBell';
 import {
   Avatar,
@@ -62,7 +63,12 @@ export function ProfileScreen({ navigation }) {
               {joinDetails(t(`auth.roles.${user.role}`), user.companyName ?? user.fleets[0]?.companyName)}
             </Typography>
           </Column>
-          <Button variant="link" label={t('common.edit')} onPress={() => navigation.navigate('EditProfile')} />
+          <Button
+            variant="link"
+            label={t('common.edit')}
+            style={styles.editButton}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
         </Row>
       </Card>
       {isDriver && <VehicleSection vehicle={user.vehicle} />}
@@ -88,3 +94,7 @@ export function ProfileScreen({ navigation }) {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { alignItems: 'flex-end' },
+});

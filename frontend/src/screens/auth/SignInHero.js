@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xxl,
     paddingBottom: SPACING.xxl + RADIUS.sheet,
   },
-  illustration: { height: 162, marginTop: -SPACING.xxl },
+  illustration: { aspectRatio: 342 / 162, maxHeight: 200, marginTop: -SPACING.xxl },
 });

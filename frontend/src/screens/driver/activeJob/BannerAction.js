@@ -14,6 +14,12 @@ export function BannerAction({ tone = 'warning', label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   label: { textDecorationLine: 'underline' },
 });

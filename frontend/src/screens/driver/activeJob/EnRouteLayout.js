@@ -123,6 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0px -1px 0px ${colors.border}`,
   },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.lg + SPACING.xs },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border },

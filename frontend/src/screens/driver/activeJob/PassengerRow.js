@@ -29,16 +29,20 @@ export function PassengerRow({ job }) {
   const navigation = useNavigation();
   const isStacked = useIsNarrowLayout() || job.passengerName.length > MAX_INLINE_NAME_LENGTH;
   const [isCallSheetOpen, setIsCallSheetOpen] = useState(false);
+  const travelDetails = joinDetails(
+    job.luggage > 0 && t('activeJob.bagCount', { count: job.luggage }),
+    job.flightNumber,
+  );
   return (
     <Column gap="sm" style={!isStacked && styles.horizontal}>
       <Column isFlexible={!isStacked}>
         <Typography variant="heading3">{job.passengerName}</Typography>
         <Typography variant="small" color="textSecondary">
-          {joinDetails(t('job.passengerCount', { count: job.passengers }), job.flightNumber)}
+          {t('job.passengerCount', { count: job.passengers })}
         </Typography>
-        {job.luggage > 0 && (
+        {Boolean(travelDetails) && (
           <Typography variant="small" color="textSecondary">
-            {t('activeJob.bagCount', { count: job.luggage })}
+            {travelDetails}
           </Typography>
         )}
       </Column>

@@ -96,6 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0px -1px 0px ${colors.border}`,
   },
   ribbon: { paddingVertical: SPACING.md },
   details: { padding: SPACING.lg, paddingTop: 20 },

@@ -1,5 +1,6 @@
 import { getLocalDate } from '@kerbline/domain';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { PoolJobCard } from '../../../components/job';
@@ -47,6 +48,8 @@ function EmptyPool({ jobs, query, poolFilters }) {
 
 export function PoolList({ jobs, query, poolFilters, now, toolbar }) {
   const { t } = useTranslation();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const scrollProps = useScrollProps({
     onRefresh: () => Promise.all([poolFilters.refreshPosition(), query.refetch()]),
   });
@@ -74,6 +77,7 @@ export function PoolList({ jobs, query, poolFilters, now, toolbar }) {
   );
   return (
     <FlatList
+      ref={listRef}
       {...scrollProps}
       data={buildPoolRows(jobs ?? [], query.hasNextPage)}
       renderItem={renderRow}

@@ -42,6 +42,7 @@ export function PoolMap({ jobs, query, poolFilters, now, toolbar }) {
   const [focus, setFocus] = useState({ sequenceNumber: 0 });
   const [position, setPosition] = useState(null);
   const [selectedJobId, setSelectedJobId] = useState(null);
+  const [cardHeight, setCardHeight] = useState(SELECTED_CARD_HEIGHT);
   useAllPages(query);
 
   const listPins = useMemo(() => createPinLister(jobs), [jobs]);
@@ -87,7 +88,7 @@ export function PoolMap({ jobs, query, poolFilters, now, toolbar }) {
           right: PIN_PADDING,
           bottom: contentBottom + SELECTED_CARD_HEIGHT + PIN_PADDING,
         }}
-        attributionInset={contentBottom + (selectedJob ? SELECTED_CARD_HEIGHT : 0)}
+        attributionInset={contentBottom + (selectedJob ? cardHeight : 0)}
         markers={buildPoolMarkers({ pins, selectedJob, position, onPinPress: handlePinPress })}
         lines={lines}
         style={styles.map}
@@ -101,6 +102,7 @@ export function PoolMap({ jobs, query, poolFilters, now, toolbar }) {
             pinJobs={pins.find((pin) => pin.jobs.includes(selectedJob))?.jobs ?? []}
             now={now}
             onSelect={setSelectedJobId}
+            onCardLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
           />
         )}
       </FittedMap>

@@ -28,13 +28,15 @@ export function PoolToolbar({ viewMode, poolFilters, now, onViewModeChange }) {
         style={styles.viewControl}
         onChange={onViewModeChange}
       />
-      <Chip hasChevron label={dateLabel} isSelected={Boolean(date)} onPress={() => setOpenSheet('date')} />
-      <Chip
-        hasChevron
-        label={distanceLabel}
-        isSelected={Boolean(maxDistanceKm)}
-        onPress={() => setOpenSheet('distance')}
-      />
+      <Row isWrapping style={styles.filters}>
+        <Chip hasChevron label={dateLabel} isSelected={Boolean(date)} onPress={() => setOpenSheet('date')} />
+        <Chip
+          hasChevron
+          label={distanceLabel}
+          isSelected={Boolean(maxDistanceKm)}
+          onPress={() => setOpenSheet('distance')}
+        />
+      </Row>
       {openSheet === 'date' && (
         <DateFilterSheet date={date} today={today} onSelect={poolFilters.setDate} onClose={closeSheet} />
       )}
@@ -47,5 +49,6 @@ export function PoolToolbar({ viewMode, poolFilters, now, onViewModeChange }) {
 
 const styles = StyleSheet.create({
   toolbar: { rowGap: SPACING.sm },
+  filters: { flexShrink: 1 },
   viewControl: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { formatDay } from '../../../i18n/format';
 import { FLOATING_SHADOW, SPACING } from '../../../theme';
 
 /** The card of the selected `job` above the map. If its pin holds several `pinJobs`, a button steps through them. */
-export function SelectedJobCard({ job, pinJobs, now, onSelect }) {
+export function SelectedJobCard({ job, pinJobs, now, onSelect, onCardLayout }) {
   const { t } = useTranslation();
   const { contentBottom } = useScreenInsets();
   const jobNumber = pinJobs.indexOf(job) + 1;
@@ -26,7 +26,9 @@ export function SelectedJobCard({ job, pinJobs, now, onSelect }) {
           onPress={() => onSelect(pinJobs[jobNumber % pinJobs.length].id)}
         />
       )}
-      <PoolJobCard job={job} ribbon={getPoolRibbonTone(job) ? undefined : dayRibbon} style={FLOATING_SHADOW} />
+      <View onLayout={onCardLayout}>
+        <PoolJobCard job={job} ribbon={getPoolRibbonTone(job) ? undefined : dayRibbon} style={FLOATING_SHADOW} />
+      </View>
     </View>
   );
 }

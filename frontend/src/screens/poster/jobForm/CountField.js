@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, IconButton, Typography } from '../../../components/ui';
-import { CONTROL_HEIGHT } from '../../../theme';
+import { CONTROL_HEIGHT, SPACING } from '../../../theme';
 import { CellError } from './CellError';
 import { useSectionField } from './FormSection';
 
@@ -30,7 +30,7 @@ export function CountField({ form, name, label, min, max }) {
           isDisabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <Column accessible isFlexible aria-live="polite" align="center">
+        <Column accessible isFlexible aria-live="polite" align="center" style={styles.value}>
           <Typography variant="caption" color={error ? 'dangerText' : 'textSecondary'}>
             {label}
           </Typography>
@@ -50,4 +50,6 @@ export function CountField({ form, name, label, min, max }) {
 
 const styles = StyleSheet.create({
   stepper: { minHeight: CONTROL_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  // On a 360 dp screen, the label needs the buttons' padding.
+  value: { marginHorizontal: -SPACING.sm, pointerEvents: 'none' },
 });

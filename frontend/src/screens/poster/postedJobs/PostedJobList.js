@@ -1,4 +1,6 @@
 import { getLocalDate, getPickupDate } from '@kerbline/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import {
@@ -19,6 +21,8 @@ import { PostedJobCard } from './PostedJobCard';
 export function PostedJobList({ query, tab, search, onSelectTab, onClearSearch }) {
   const { t } = useTranslation();
   const now = useServerNow();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
   const jobs = query.isPlaceholderData ? undefined : query.items;
 
@@ -59,6 +63,7 @@ export function PostedJobList({ query, tab, search, onSelectTab, onClearSearch }
   );
   return (
     <FlatList
+      ref={listRef}
       {...scrollProps}
       keyboardDismissMode="on-drag"
       data={jobs}

@@ -2,12 +2,14 @@ import { PostedTab } from '@kerbline/domain';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Touchable, Typography } from '../../../components/ui';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { createThemedStyles, MIN_TOUCH_SIZE, SPACING } from '../../../theme';
 
 /** The five status tabs. `counts` is undefined while unknown. The row scrolls if large text makes it too wide. */
 export function PostedTabBar({ selectedTab, counts, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
 
   function renderTab(tab) {
     const isSelected = tab === selectedTab;
@@ -18,7 +20,7 @@ export function PostedTabBar({ selectedTab, counts, onSelect }) {
         role="tab"
         aria-label={counts ? `${counts[tab]} ${label}` : label}
         aria-selected={isSelected}
-        style={[styles.tab, isSelected && styles.selectedTab]}
+        style={[styles.tab, isNarrow && styles.scrollingTab, isSelected && styles.selectedTab]}
         onPress={() => onSelect(tab)}
       >
         <Typography variant="heading3" color={isSelected ? 'primaryText' : 'text'}>
@@ -60,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 3,
     borderColor: colors.transparent,
   },
+  scrollingTab: { paddingHorizontal: SPACING.sm },
   selectedTab: { borderColor: colors.primary },
 }));
