@@ -1,5 +1,7 @@
 // Runs the production entry points as processes, with every gateway pointed at a loopback server.
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { test } from 'node:test';
 import { addMinutes, MINUTES_PER_DAY } from '@kerbline/domain';
 import { ACCEPTED_CARD_NUMBER } from '../../../dev/fakes/gateways/fakeFeeGateway.js';
@@ -14,16 +16,17 @@ import {
 } from './support/jobBuilders.js';
 import { startHttpStub, startSmtpServer } from './support/loopbackServers.js';
 import { IBAN, savePayoutAccount } from './support/payoutBuilders.js';
-import { buildEnvironment, startProcess, startServerProcess } from './support/serverProcess.js';
+import { buildEnvironment, observeProcess, startProcess, startServerProcess } from './support/serverProcess.js';
 import { startStripeStub, STRIPE_KEYS } from './support/stripeStub.js';
 import { assertError, createTestContext } from './support/testContext.js';
 
+const REPOSITORY_URL = new URL('../../..', import.meta.url);
 const MAIN_URL = new URL('../main.js', import.meta.url);
 const PAYOUTS_COMMAND_URL = new URL('../payoutsCommand.js', import.meta.url);
 
 const context = createTestContext();
 
-async function startProduction(t, extraVariables) {
+async function startGatewayStubs(t) {
   const [stripe, smtp, whatsapp] = await Promise.all([
     startStripeStub(t),
     startSmtpServer(t),
@@ -37,9 +40,13 @@ async function startProduction(t, extraVariables) {
     WHATSAPP_API_URL: whatsapp.url,
     WHATSAPP_ACCESS_TOKEN: 'whatsapp-secret',
     WHATSAPP_PHONE_NUMBER_ID: '1001',
-    ...extraVariables,
   });
-  return { stripe, smtp, whatsapp, server: await startServerProcess(t, MAIN_URL, environment) };
+  return { stripe, smtp, whatsapp, environment };
+}
+
+async function startProduction(t, extraVariables) {
+  const { environment, ...stubs } = await startGatewayStubs(t);
+  return { ...stubs, server: await startServerProcess(t, MAIN_URL, { ...environment, ...extraVariables }) };
 }
 
 test('exits with one message when the environment is incomplete', async () => {
@@ -108,6 +115,21 @@ test('finishes a request that is in progress at SIGTERM', async (t) => {
   const { job } = await createTransfer(server, 'open', { pickupAt: addMinutes(new Date(), MINUTES_PER_DAY) });
 
   assert.deepEqual([job.status, (await server.exit).exitCode], ['open', 0]);
+});
+
+test('stops the server when `npm start` receives SIGTERM', async (t) => {
+  const { environment } = await startGatewayStubs(t);
+  // Blank values override those of a developer's .env file.
+  const env = { ...environment, PATH: process.env.PATH, PORT: '0', HOST: '', LOG_LEVEL: '', REDIS_URL: '' };
+  const npm = observeProcess(spawn('npm', ['start', '--no-update-notifier'], { cwd: REPOSITORY_URL, env }));
+  const { pid: serverProcessId } = JSON.parse(await npm.waitForOutput(/\{.*Server listening.*\}/));
+
+  npm.stop();
+  const [exitCode] = await once(npm.childProcess, 'exit');
+
+  // A server that missed the signal would outlive the test run.
+  t.after(() => exitCode !== 0 && process.kill(serverProcessId));
+  assert.equal(exitCode, 0);
 });
 
 test('has no /dev routes', async (t) => {

@@ -20,9 +20,8 @@ export function buildEnvironment(overrides) {
   };
 }
 
-/** Starts an entry point with only the variables in `env`. `exit` resolves to `{ exitCode, stdout, stderr }`. */
-export function startProcess(moduleUrl, env, args = []) {
-  const childProcess = fork(moduleUrl, args, { env, silent: true, execArgv: [] });
+/** Collects the output of `childProcess`. `exit` resolves to `{ exitCode, stdout, stderr }`. */
+export function observeProcess(childProcess) {
   const output = { stdout: '', stderr: '' };
   for (const streamName of Object.keys(output)) {
     childProcess[streamName].on('data', (chunk) => {
@@ -47,6 +46,11 @@ export function startProcess(moduleUrl, env, args = []) {
   }
 
   return { childProcess, exit, waitForOutput, stop };
+}
+
+/** Starts an entry point with only the variables in `env`. */
+export function startProcess(moduleUrl, env, args = []) {
+  return observeProcess(fork(moduleUrl, args, { env, silent: true, execArgv: [] }));
 }
 
 /** Starts a server until the test `t` ends. Its `sendRequest` works like that of a test context, over HTTP. */
