@@ -19,16 +19,19 @@ const FORMAT_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 z.config({ customError: (issue) => ([undefined, null, ''].includes(issue.input) ? 'required' : 'invalid') });
 
+/** Cleans text that is ASCII by definition. A Turkish keyboard capitalises "i" as "İ", and a CJK one types "＋". */
+export function normalizeAsciiInput(text) {
+  return text.normalize('NFKC').replace(FORMAT_CHARACTERS, '').replace(/İ/g, 'I').trim();
+}
+
 /** Returns `text` in E.164 format, or null. `country` is the ISO code that a national number is read in. */
 export function normalizePhone(text, country) {
-  const cleanText = text.replace(FORMAT_CHARACTERS, '').trim();
-  const phoneNumber = parsePhoneNumberFromString(cleanText.replace(/^\(?00/, '+'), country);
+  const phoneNumber = parsePhoneNumberFromString(normalizeAsciiInput(text).replace(/^\(?00/, '+'), country);
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
 
 export function normalizeIban(text) {
-  return text
-    .replace(FORMAT_CHARACTERS, '')
+  return normalizeAsciiInput(text)
     .replace(/[\s.:-]/g, '')
     .toUpperCase()
     .replace(/^IBAN/, '');
@@ -61,7 +64,7 @@ export const instantSchema = z.iso
 
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite(normalizeAsciiInput)
   .toLowerCase()
   .min(1, 'required')
   .max(MAX_EMAIL_LENGTH, 'invalid_email')

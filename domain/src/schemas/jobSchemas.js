@@ -10,6 +10,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   nameSchema,
+  normalizeAsciiInput,
   notesSchema,
   phoneSchema,
 } from './fieldSchemas.js';
@@ -43,7 +44,11 @@ export const jobFieldsSchema = z.object({
   passengerName: nameSchema,
   passengerPhone: createOptionalSchema(phoneSchema),
   flightNumber: createOptionalSchema(
-    z.string().toUpperCase().pipe(createTextSchema(MAX_FLIGHT_NUMBER_LENGTH, 'flight_number_too_long')),
+    z
+      .string()
+      .overwrite(normalizeAsciiInput)
+      .toUpperCase()
+      .pipe(createTextSchema(MAX_FLIGHT_NUMBER_LENGTH, 'flight_number_too_long')),
   ),
   notes: createOptionalSchema(notesSchema),
 });

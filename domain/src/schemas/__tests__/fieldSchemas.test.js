@@ -1,12 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { emailSchema, ibanSchema, instantSchema, nameSchema, normalizePhone, phoneSchema } from '../fieldSchemas.js';
+import { jobFieldsSchema } from '../jobSchemas.js';
 
 const IBAN = 'MT84MALT011000012345MTLCAST001S';
-const SCHEMAS = { email: emailSchema, phone: phoneSchema, IBAN: ibanSchema, name: nameSchema, instant: instantSchema };
+const SCHEMAS = {
+  email: emailSchema,
+  phone: phoneSchema,
+  IBAN: ibanSchema,
+  name: nameSchema,
+  instant: instantSchema,
+  'flight number': jobFieldsSchema.shape.flightNumber,
+};
 
 const ACCEPTED_INPUTS = [
   ['email', '  Luke.Borg@Example.COM ', 'luke.borg@example.com'],
+  ['email', 'İNFO@example.com', 'info@example.com'],
+  ['email', '\u202aluke@example.com\u202c', 'luke@example.com'],
+  ['phone', '＋３５６ 7900 0142', '+35679000142'],
   ['phone', '+356 7900 0142', '+35679000142'],
   ['phone', '00356 7900-0142', '+35679000142'],
   ['phone', '(+356) 7900.0142', '+35679000142'],
@@ -14,6 +25,8 @@ const ACCEPTED_INPUTS = [
   ['phone', '\u202a+90 532 123 45 67\u202c', '+905321234567'],
   ['IBAN', 'mt84 malt 0110 0001 2345 mtlc ast0 01s', IBAN],
   ['IBAN', 'IBAN: MT84\u00a0MALT-0110 0001\n2345 MTLC AST0 01S', IBAN],
+  ['IBAN', 'İT60 X054 2811 1010 0000 0123 456', 'IT60X0542811101000000123456'],
+  ['flight number', 'İb 3100', 'IB 3100'],
   ['name', ' Ġużeppi 李 🚐 ', 'Ġużeppi 李 🚐'],
 ];
 
@@ -24,6 +37,7 @@ const REJECTED_INPUTS = [
   ['phone', '+356 79', 'invalid_phone'],
   ['IBAN', 'MT84MALT011000012345MTLCAST007S', 'invalid_iban'],
   ['IBAN', 'MT84MALT0110', 'invalid_iban'],
+  ['IBAN', 'GB88WEST1234569876543', 'invalid_iban'], // Passes mod-97, but is one character short for GB.
   ['name', undefined, 'required'],
   ['instant', '2027-02-30T10:00:00Z', 'invalid'],
   ['instant', '2027-01-12T10:00:00', 'invalid'],
