@@ -5,6 +5,7 @@ import { countOutstandingItems, listUsersAwaitingDeletion } from './deletionRepo
 import {
   deleteBankAccountRows,
   deletePersonalRows,
+  eraseDrivenJobs,
   erasePostedJobs,
   eraseTimelines,
   listUserAssignmentIds,
@@ -15,6 +16,7 @@ async function anonymizeUser(transaction, userId) {
   const { database, gateways, now } = transaction;
   // This also locks the jobs, so that no late photo or stage is stored during the rest.
   await erasePostedJobs(database, userId);
+  await eraseDrivenJobs(database, userId);
   // Files go before the commit: after a failure the rows still name them, and the next run repeats the removal.
   for (const { id } of await listUserAssignmentIds(database, userId)) {
     await gateways.evidenceStorage.removePath(id);

@@ -62,6 +62,14 @@ export async function eraseTimelines(database, userId) {
   }
 }
 
+export async function eraseDrivenJobs(database, driverId) {
+  await database
+    .updateTable('jobs')
+    .set({ finalPlate: null, finalVehicleModel: null })
+    .where('driverId', '=', driverId)
+    .execute();
+}
+
 export async function erasePostedJobs(database, posterId) {
   const roundCoordinate = (column) => sql`ROUND(${sql.ref(column)}, ${COORDINATE_DECIMAL_COUNT})`;
   await database

@@ -1,6 +1,8 @@
-import { getFeeOutcome, isUrgent, JobEventType, NotificationKind, PaymentMethod } from '@kerbline/domain';
+import { getFeeOutcome, isTerminal, isUrgent, JobEventType, NotificationKind, PaymentMethod } from '@kerbline/domain';
+import { findVehicle } from '../accounts/userRepository.js';
 import { markAssignmentEnded } from '../jobs/assignmentRepository.js';
 import { notifyDriverOfChange, sendJobAlerts } from '../jobs/jobNotifications.js';
+import { updateJob } from '../jobs/jobRepository.js';
 import { transitionJob } from '../jobs/transitionJob.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { applyFeeOutcome } from '../payments/refunds.js';
@@ -61,6 +63,11 @@ function handleDelay(transaction, { job, event }) {
   return notifyDriverOfChange(transaction, job, { cause: event.type, changedFields: ['pickupAt'] });
 }
 
+async function storeFinalVehicle({ database }, job) {
+  const { plate, model } = await findVehicle(database, job.driverId);
+  await updateJob(database, job.id, { finalPlate: plate, finalVehicleModel: model });
+}
+
 const HANDLERS_BY_EVENT_TYPE = {
   [JobEventType.RELEASED_AUTO]: handleRelease,
   [JobEventType.RELEASED_MANUAL]: handleRelease,
@@ -75,4 +82,7 @@ export async function applyEvent(transaction, previousJob, event) {
   const extraChanges = event.hasLocationMismatch ? { mismatchEventType: event.type } : {};
   const job = await transitionJob(transaction, previousJob, event, extraChanges);
   await HANDLERS_BY_EVENT_TYPE[event.type]?.(transaction, { job, previousJob, event });
+  if (isTerminal(job) && job.driverId) {
+    await storeFinalVehicle(transaction, job);
+  }
 }

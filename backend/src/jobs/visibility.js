@@ -69,7 +69,12 @@ function toParticipantView(job, isPoster) {
   }
   if (job.driverId) {
     const phone = isPoster && isTerminal(job) ? undefined : job.driverPhone;
-    view.driver = { displayName: job.driverName, plate: job.plate, vehicleModel: job.vehicleModel, phone };
+    view.driver = {
+      displayName: job.driverName,
+      plate: job.finalPlate ?? job.plate,
+      vehicleModel: job.finalVehicleModel ?? job.vehicleModel,
+      phone,
+    };
   }
   if (isPoster) {
     view.offeredDriverName = job.offeredDriverName;

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
+import { buildVehicle } from '../../__tests__/support/accountBuilders.js';
 import {
   createTransfer,
   editJob,
+  fetchJob,
   fetchListIds,
   fetchResource,
   getTimeBeforePickup,
@@ -52,6 +54,16 @@ test('lists a problem before an earlier job, across pages', async () => {
 
   assert.deepEqual([items[0].id, ...remainingIds], [job.id, earlierJob.id]);
 });
+
+for (const [status, expectedPlate] of Object.entries({ taken: 'NEW 001', completed: 'KLY 482' })) {
+  test(`shows plate ${expectedPlate} on a ${status} job after its driver replaces KLY 482`, async () => {
+    const { job, driver, poster } = await createTransfer(context, status);
+
+    await context.sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle({ plate: 'NEW 001' }) });
+
+    assert.equal((await fetchJob(context, poster, job)).driver.plate, expectedPlate);
+  });
+}
 
 test('lists completed jobs newest first', async () => {
   const { job: earlierJob, poster } = await createTransfer(context, 'completed');
