@@ -1,6 +1,7 @@
 // These functions read the current language. A component that calls them re-renders through useTranslation.
 import {
   addLocalDays,
+  CURRENCIES,
   formatMoney,
   getLocalDate,
   getLocalTime,
@@ -11,7 +12,7 @@ import {
   parseLocalDate,
 } from '@kerbline/domain';
 import dayjs from 'dayjs';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { i18n } from './index';
 
@@ -23,6 +24,12 @@ const RELATIVE_DAY_KEYS = [
 
 export function getDeviceTimeZone() {
   return getCalendars()[0].timeZone ?? 'UTC';
+}
+
+/** Returns the phone's currency if it is supported, or else the first supported one. */
+export function getDeviceCurrency() {
+  const [{ currencyCode }] = getLocales();
+  return CURRENCIES.includes(currencyCode) ? currencyCode : CURRENCIES[0];
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

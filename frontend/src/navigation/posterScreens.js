@@ -1,5 +1,3 @@
-import { AlertAreaScreen } from '../screens/driver/alertArea/AlertAreaScreen';
-import { FleetMembershipsScreen } from '../screens/driver/fleets/FleetMembershipsScreen';
 import { FleetScreen } from '../screens/poster/fleet/FleetScreen';
 import { EditJobScreen } from '../screens/poster/jobForm/EditJobScreen';
 import { NewJobScreen } from '../screens/poster/jobForm/NewJobScreen';
@@ -12,6 +10,4 @@ export const POSTER_SCREENS = {
   PostJob: PostJobScreen,
   EditJob: EditJobScreen,
   Fleet: FleetScreen,
-  FleetMemberships: FleetMembershipsScreen,
-  AlertArea: AlertAreaScreen,
 };

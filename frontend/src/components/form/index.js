@@ -2,6 +2,7 @@ export * from './DiscardChangesGuard';
 export * from './EmailField';
 export * from './FormScreen';
 export * from './FormTextField';
+export * from './NameFields';
 export * from './PasswordField';
 export * from './PhoneField';
 export * from './phoneInput';

@@ -1,6 +1,7 @@
 export * from './CardRibbon';
 export * from './EvidenceImage';
 export * from './EvidencePhotoList';
+export * from './JobListSkeleton';
 export * from './JobNotes';
 export * from './JobStatusBadge';
 export * from './JobTimeline';

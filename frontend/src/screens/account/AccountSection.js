@@ -9,20 +9,21 @@ import { usePayoutAccount } from '../../hooks/useEarnings';
 import { usePermission } from '../../hooks/usePermission';
 import { useUpdateProfile } from '../../hooks/useProfileMutations';
 import { formatPhone } from '../../i18n/format';
+import { PermissionStatus } from '../../services/permissionStatus';
 import { LANGUAGE_NAMES, LanguageSheet } from './LanguageSheet';
 
 function NotificationPermissionItem() {
   const { t } = useTranslation();
   const { localNotifications, system } = useAdapters();
   const { status, requestPermission } = usePermission(localNotifications);
-  const isGranted = status === 'granted';
+  const isGranted = status === PermissionStatus.GRANTED;
   return (
     <ListItem
       icon="notifications-outline"
       title={t('profile.notifications')}
       subtitle={status && !isGranted && t(`profile.notificationHints.${status}`)}
       value={status && (isGranted ? t('profile.on') : t('profile.off'))}
-      onPress={() => (status === 'undetermined' ? requestPermission() : system.openSettings())}
+      onPress={() => (status === PermissionStatus.UNDETERMINED ? requestPermission() : system.openSettings())}
     />
   );
 }

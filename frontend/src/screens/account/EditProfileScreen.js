@@ -1,7 +1,7 @@
 import { profileChangesSchema, Role } from '@kerbline/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormScreen, FormTextField, fromPhoneInput, PhoneField, toPhoneInput } from '../../components/form';
+import { FormScreen, fromPhoneInput, NameFields, PhoneField, toPhoneInput } from '../../components/form';
 import { FieldMessage } from '../../components/ui';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useCurrentUser } from '../../hooks/useProfile';
@@ -24,24 +24,7 @@ export function EditProfileScreen() {
 
   return (
     <FormScreen apiForm={apiForm} title={t('profile.editTitle')}>
-      {isAgency && (
-        <FormTextField
-          form={form}
-          name="companyName"
-          label={t('form.companyName')}
-          autoComplete="organization"
-          autoCapitalize="words"
-          nextField="displayName"
-        />
-      )}
-      <FormTextField
-        form={form}
-        name="displayName"
-        label={t('form.fullName')}
-        autoComplete="name"
-        autoCapitalize="words"
-        nextField="phone"
-      />
+      <NameFields form={form} isAgency={isAgency} />
       <PhoneField form={form} name="phone" onSubmit={submitForm} />
       <FieldMessage tone="neutral" message={t('profile.phoneHint')} />
     </FormScreen>

@@ -2,14 +2,7 @@ import { registrationSchema, Role } from '@kerbline/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import {
-  EmailField,
-  FormTextField,
-  fromPhoneInput,
-  PasswordField,
-  PhoneField,
-  toPhoneInput,
-} from '../../components/form';
+import { EmailField, fromPhoneInput, NameFields, PasswordField, PhoneField, toPhoneInput } from '../../components/form';
 import { Button, Column } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { registerAccount } from '../../services/accountApi';
@@ -57,24 +50,7 @@ export function RegisterScreen({ navigation }) {
   return (
     <AuthLayout title={t('auth.registerTitle')} subtitle={t('auth.roleQuestion')} footer={footer}>
       <RoleSelector value={role} onChange={(selectedRole) => form.setValue('role', selectedRole)} />
-      {role === Role.AGENCY && (
-        <FormTextField
-          form={form}
-          name="companyName"
-          label={t('form.companyName')}
-          autoComplete="organization"
-          autoCapitalize="words"
-          nextField="displayName"
-        />
-      )}
-      <FormTextField
-        form={form}
-        name="displayName"
-        label={t('form.fullName')}
-        autoComplete="name"
-        autoCapitalize="words"
-        nextField="phone"
-      />
+      <NameFields form={form} isAgency={role === Role.AGENCY} />
       <PhoneField form={form} name="phone" nextField="email" />
       <EmailField form={form} nextField="password" />
       <PasswordField form={form} isNew onSubmit={submitForm} />

@@ -14,8 +14,6 @@ export const fleet = {
   yourDrivers: 'Your drivers',
   driverCount_one: '{{count}} driver',
   driverCount_other: '{{count}} drivers',
-  seatCount_one: '{{count}} seat',
-  seatCount_other: '{{count}} seats',
   noVehicle: 'No vehicle yet',
   noJob: 'No job with you',
   emptyTitle: 'No drivers yet',

@@ -13,8 +13,6 @@ export const fleet = {
   yourDrivers: 'Sürücüleriniz',
   driverCount_one: '{{count}} sürücü',
   driverCount_other: '{{count}} sürücü',
-  seatCount_one: '{{count}} koltuk',
-  seatCount_other: '{{count}} koltuk',
   noVehicle: 'Henüz aracı yok',
   noJob: 'Sizde işi yok',
   emptyTitle: 'Henüz sürücü yok',

@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { BottomSheet, IconTile, ListCard, ListItem } from '../../../components/ui';
-import { useAdapters } from '../../../context/AdaptersContext';
+import { useStartCall } from '../../../hooks/useStartCall';
 import { formatPhone, joinDetails } from '../../../i18n/format';
 import { formatPosterName } from '../../../i18n/formatJob';
-import { showErrorToast } from '../../../services/toasts';
 
 function ContactItem({ icon, name, relation, phone }) {
   const { t } = useTranslation();
-  const { system } = useAdapters();
-  const startCall = () => system.openUrl(`tel:${phone}`).catch(() => showErrorToast({ code: 'link_unsupported' }));
+  const startCall = useStartCall();
   return (
     <ListItem
       leading={<IconTile icon={icon} tone={phone ? 'primary' : 'neutral'} />}
       title={name}
       subtitle={joinDetails(relation, phone ? formatPhone(phone) : t('activeJob.noPhone'))}
-      onPress={phone ? startCall : undefined}
+      onPress={phone ? () => startCall(phone) : undefined}
     />
   );
 }

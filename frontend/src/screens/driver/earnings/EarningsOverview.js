@@ -1,12 +1,10 @@
-import { CURRENCIES } from '@kerbline/domain';
 import { useNavigation } from '@react-navigation/native';
-import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PayoutAccountItem } from '../../../components/PayoutAccountItem';
 import { IconTile, ListCard, ListItem, SegmentedControl } from '../../../components/ui';
 import { usePayoutAccount } from '../../../hooks/useEarnings';
-import { formatAmount } from '../../../i18n/format';
+import { formatAmount, getDeviceCurrency } from '../../../i18n/format';
 import { EarningsChart } from './EarningsChart';
 import { buildChartBars, formatPeriod, getPeriodTotals, PERIODS } from './earningsPeriods';
 import { EarningsSummary } from './EarningsSummary';
@@ -16,8 +14,7 @@ function listCurrencies(earnings) {
   if (earnings.allTime.length > 0) {
     return [...earnings.allTime].sort((a, b) => b.jobCount - a.jobCount).map(({ currency }) => currency);
   }
-  const [{ currencyCode }] = getLocales();
-  return [CURRENCIES.includes(currencyCode) ? currencyCode : CURRENCIES[0]];
+  return [getDeviceCurrency()];
 }
 
 function BankAccountItem() {

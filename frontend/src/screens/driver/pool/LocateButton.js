@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet, IconButton } from '../../../components/ui';
+import { PermissionStatus } from '../../../services/permissionStatus';
 import { PositionRequestBanner } from './PositionRequestBanner';
 import { usePositionRequest } from './usePositionRequest';
 
@@ -26,7 +27,7 @@ export function LocateButton({ style, onLocate }) {
         color="primaryText"
         label={t('pool.locate')}
         style={style}
-        onPress={positionRequest.permission === 'granted' ? locateDriver : () => setIsSheetOpen(true)}
+        onPress={positionRequest.permission === PermissionStatus.GRANTED ? locateDriver : () => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <ConfirmationSheet

@@ -3,7 +3,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { PoolJobCard } from '../../../components/job';
+import { JobListSkeleton, PoolJobCard } from '../../../components/job';
 import {
   Button,
   Column,
@@ -18,14 +18,13 @@ import { formatDayHeading } from '../../../i18n/format';
 import { QueueStatusBanner } from '../activeJob/QueueStatusBanner';
 import { NextJobCard } from './NextJobCard';
 import { buildPoolRows } from './poolRows';
-import { PoolSkeleton } from './PoolSkeleton';
 import { VehiclePrompt } from './VehiclePrompt';
 
 function EmptyPool({ jobs, query, poolFilters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!jobs) {
-    return query.isFetched ? <ErrorState onRetry={query.refetch} /> : <PoolSkeleton />;
+    return query.isFetched ? <ErrorState onRetry={query.refetch} /> : <JobListSkeleton />;
   }
   if (query.hasNextPage) {
     // A later page may still hold a match.

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui';
 import { useAdapters } from '../../../context/AdaptersContext';
+import { PermissionStatus } from '../../../services/permissionStatus';
 
 /** Shows the state of a usePositionRequest: locating, denied or failed. */
 export function PositionRequestBanner({ request: { permission, isLocating, hasFailed } }) {
@@ -9,7 +10,7 @@ export function PositionRequestBanner({ request: { permission, isLocating, hasFa
   if (isLocating) {
     return <Banner tone="primary" icon="locate-outline" title={t('pool.locating')} />;
   }
-  if (permission === 'denied') {
+  if (permission === PermissionStatus.DENIED) {
     return (
       <Banner
         icon="location-outline"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { usePermission } from '../../../hooks/usePermission';
+import { PermissionStatus } from '../../../services/permissionStatus';
 import { readPosition } from '../../../services/readPosition';
 
 /** `requestPosition()` asks for the location permission if necessary, and resolves to `{ lat, lng }` or null. */
@@ -12,7 +13,7 @@ export function usePositionRequest() {
 
   async function requestPosition() {
     setIsLocating(true);
-    if (permission !== 'granted') {
+    if (permission !== PermissionStatus.GRANTED) {
       await requestPermission();
     }
     const position = await readPosition(location);

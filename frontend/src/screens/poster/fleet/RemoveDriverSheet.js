@@ -26,7 +26,7 @@ export function RemoveDriverSheet({ driver: { id, displayName, vehicle }, onClos
             subtitle={joinDetails(
               vehicle.plate,
               t(`job.vehicleClasses.${vehicle.vehicleClass}`),
-              t('fleet.seatCount', { count: vehicle.seats }),
+              t('vehicle.seatCount', { count: vehicle.seats }),
             )}
           />
         </ListCard>

@@ -1,13 +1,7 @@
-import { CURRENCIES, getDropoffPoint, getPickupPoint, PaymentMethod, VehicleClass } from '@kerbline/domain';
-import { getLocales } from 'expo-localization';
+import { getDropoffPoint, getPickupPoint, PaymentMethod, VehicleClass } from '@kerbline/domain';
 import { toPhoneInput } from '../../../components/form';
-import { formatAmount } from '../../../i18n/format';
+import { formatAmount, getDeviceCurrency } from '../../../i18n/format';
 import { EMPTY_PICKUP_TIME, toPickupTimeInput } from './pickupTimeInput';
-
-function getDeviceCurrency() {
-  const [{ currencyCode }] = getLocales();
-  return CURRENCIES.includes(currencyCode) ? currencyCode : CURRENCIES[0];
-}
 
 export function buildBlankValues(currency = getDeviceCurrency()) {
   return {

@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { JobListSkeleton } from '../../../components/job';
 import {
   Column,
   ConnectivityBanner,
@@ -13,7 +14,6 @@ import {
 } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { formatDayHeading } from '../../../i18n/format';
-import { PoolSkeleton } from '../../driver/pool/PoolSkeleton';
 import { AttentionBanner } from './AttentionBanner';
 import { EmptySearchResult, EmptyTab } from './emptyStates';
 import { PostedJobCard } from './PostedJobCard';
@@ -39,7 +39,7 @@ export function PostedJobList({ query, tab, search, onSelectTab, onClearSearch }
 
   function renderEmptyList() {
     if (!jobs) {
-      return query.isFetched ? <ErrorState onRetry={query.refetch} /> : <PoolSkeleton />;
+      return query.isFetched ? <ErrorState onRetry={query.refetch} /> : <JobListSkeleton />;
     }
     if (search) {
       return (

@@ -1,22 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui';
-import { useAdapters } from '../../../context/AdaptersContext';
-import { formatPhone } from '../../../i18n/format';
-import { showErrorToast } from '../../../services/toasts';
+import { useStartCall } from '../../../hooks/useStartCall';
 
-/** Renders nothing without `phone`. On a device that cannot call, the toast shows the number. */
+/** Renders nothing without `phone`. */
 export function CallButton({ name, phone }) {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const startCall = useStartCall();
   if (!phone) {
     return null;
   }
-
-  function startCall() {
-    system.openUrl(`tel:${phone}`).catch(() => showErrorToast({ code: 'link_unsupported' }, formatPhone(phone)));
-  }
-
   return (
-    <IconButton icon="call-outline" color="primaryText" label={t('transfer.call', { name })} onPress={startCall} />
+    <IconButton
+      icon="call-outline"
+      color="primaryText"
+      label={t('transfer.call', { name })}
+      onPress={() => startCall(phone)}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { Card, Column, Divider, Row, Skeleton, SkeletonGroup } from '../../../components/ui';
+import { Card, Column, Divider, Row, Skeleton, SkeletonGroup } from '../ui';
 
 function StopSkeleton({ width }) {
   return (
@@ -32,7 +32,7 @@ function CardSkeleton() {
   );
 }
 
-export function PoolSkeleton() {
+export function JobListSkeleton() {
   return (
     <SkeletonGroup>
       <Skeleton width={148} height={12} />
