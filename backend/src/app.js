@@ -16,6 +16,7 @@ import { registerOpenApi } from './http/openApi.js';
 import { registerRateLimits } from './http/rateLimits.js';
 import { registerJobListRoutes } from './jobs/jobListRoutes.js';
 import { registerJobRoutes } from './jobs/jobRoutes.js';
+import { registerOfferRoutes } from './jobs/offerRoutes.js';
 import { registerNotificationRoutes } from './notifications/notificationRoutes.js';
 import { registerPayoutAccountRoutes } from './payouts/payoutAccountRoutes.js';
 import { registerPlaceRoutes } from './places/placeRoutes.js';
@@ -34,6 +35,7 @@ const ROUTE_REGISTRARS = [
   registerPlaceRoutes,
   registerJobRoutes,
   registerJobListRoutes,
+  registerOfferRoutes,
   registerEvidenceRoutes,
   registerEarningsRoutes,
   registerPayoutAccountRoutes,

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { registerAgency, registerDriver } from './support/accountBuilders.js';
 import { createOffer } from './support/fleetBuilders.js';
-import { createTransfer, fetchJob, fetchResource, reportStage, sendEvent } from './support/jobBuilders.js';
+import {
+  createTransfer,
+  fetchJob,
+  fetchResource,
+  getSuccessBody,
+  reportStage,
+  sendEvent,
+} from './support/jobBuilders.js';
 import { connectToHub } from './support/hubClient.js';
 import { createReassignedJob } from './support/reassignedJob.js';
 import { assertError, createTestContext } from './support/testContext.js';
@@ -149,4 +156,47 @@ test('sends a released job over SignalR without private fields', async () => {
 
   const [change] = await client.readEvents('jobChanged');
   assert.deepEqual(listPrivateFields(change.job), []);
+});
+
+test('shows the waiting time to the assigned driver and the poster only', async () => {
+  const { job, viewers } = await createReassignedJob(context);
+  const users = [viewers.formerDriver, viewers.assignedDriver, viewers.poster];
+
+  const views = await Promise.all(users.map((user) => fetchJob(context, user, job)));
+
+  assert.deepEqual(
+    views.map(({ waitingSince }) => Boolean(waitingSince)),
+    [false, true, true],
+  );
+});
+
+test('shows the offered driver the job without private fields', async () => {
+  const { job, driver } = await createOffer(context);
+
+  assert.deepEqual(listPrivateFields(await fetchJob(context, driver, job)), []);
+});
+
+function editFlightNumber({ job, poster }) {
+  const body = { version: job.version, flightNumber: 'LH 1310' };
+  return context.sendRequest('PATCH', `/jobs/${job.id}`, { user: poster, body });
+}
+
+test('sends an edited offer over SignalR to its driver with the flight number and without private fields', async () => {
+  const offer = await createOffer(context);
+  const client = await connectToHub(context, offer.driver);
+
+  await editFlightNumber(offer);
+
+  const [{ job }] = await client.readEvents('jobChanged');
+  assert.deepEqual([job.flightNumber, listPrivateFields(job)], ['LH 1310', []]);
+});
+
+test('sends another driver nothing over SignalR when an offered job is edited and cancelled', async () => {
+  const offer = await createOffer(context);
+  const client = await connectToHub(context, await registerDriver(context));
+
+  getSuccessBody(await editFlightNumber(offer));
+  getSuccessBody(await sendEvent(context, offer.poster, offer.job, { type: 'cancelled' }));
+
+  assert.deepEqual(await client.readEvents('jobChanged'), []);
 });

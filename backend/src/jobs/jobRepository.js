@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES, foldText, getLocalDate } from '@kerbline/domain';
+import { ACTIVE_STATUSES, foldText, getLocalDate, JobStatus } from '@kerbline/domain';
 
 // The column is part of an index, whose keys are limited to 3,072 bytes.
 const MAX_SEARCH_TEXT_LENGTH = 700;
@@ -71,6 +71,16 @@ export function listDriverSchedule(database, driverId) {
     .select(['id', 'status', 'pickupAt', 'durationMinutes'])
     .where('driverId', '=', driverId)
     .where('status', 'in', ACTIVE_STATUSES)
+    .execute();
+}
+
+export function listOfferedJobIds(database, { agencyId, driverId }) {
+  return database
+    .selectFrom('jobs')
+    .select('id')
+    .where('posterId', '=', agencyId)
+    .where('status', '=', JobStatus.OPEN)
+    .where('offeredDriverId', '=', driverId)
     .execute();
 }
 

@@ -1,9 +1,8 @@
 import { jobEditSchema, newJobSchema } from '@kerbline/domain';
-import { emptyResponseSchema, idParamsSchema } from '../http/commonSchemas.js';
+import { idParamsSchema } from '../http/commonSchemas.js';
 import { editJob } from './editJob.js';
 import { getJobDetail } from './getJobDetail.js';
 import { jobDetailResponseSchema } from './jobResponses.js';
-import { endOffer } from './offers.js';
 import { postJob } from './postJob.js';
 
 export function registerJobRoutes(app, context) {
@@ -23,13 +22,5 @@ export function registerJobRoutes(app, context) {
   app.patch('/jobs/:id', {
     schema: { params: idParamsSchema, body: jobEditSchema, response: { 200: jobDetailResponseSchema } },
     handler: ({ user, params, body }) => editJob(context, user, params.id, body),
-  });
-
-  app.delete('/jobs/:id/offer', {
-    schema: { params: idParamsSchema, response: { 204: emptyResponseSchema } },
-    handler: async ({ user, params }, reply) => {
-      await endOffer(context, user, params.id);
-      return reply.code(204).send();
-    },
   });
 }

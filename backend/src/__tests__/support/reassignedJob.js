@@ -22,7 +22,7 @@ export async function createReassignedJob(context) {
   ]);
   const payment = await payFee(context, assignedDriver, releasedJob);
   await confirmPayment(context, assignedDriver, payment);
-  for (const type of ['arriving', 'en_route', 'picked_up']) {
+  for (const type of ['arriving', 'en_route', 'at_pickup', 'picked_up']) {
     getSuccessBody(await sendEvent(context, assignedDriver, job, { type }));
   }
   await sendLocation(context, assignedDriver, job);

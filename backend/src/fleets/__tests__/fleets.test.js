@@ -138,3 +138,22 @@ test('moves an offered job to the pool after 30 minutes, and not before', async 
 
   assert.deepEqual([idsBeforeExpiry, await fetchPublicPoolIds()], [[], [job.id]]);
 });
+
+test('moves an offered job to the pool when the agency removes the driver', async () => {
+  const { job, poster, driver } = await createOffer(context);
+
+  await context.sendRequest('DELETE', `/me/fleet/drivers/${driver.id}`, { user: poster });
+
+  assert.deepEqual(await fetchPublicPoolIds(), [job.id]);
+});
+
+test("moves only that agency's offer to the pool when the driver leaves a fleet", async () => {
+  const { job, poster, driver } = await createOffer(context);
+  const otherAgency = await registerAgency(context);
+  await joinFleet(context, driver, (await fetchFleet(otherAgency)).inviteCode);
+  await createTransfer(context, 'open', { poster: otherAgency, driver, offeredDriverId: driver.id });
+
+  await context.sendRequest('DELETE', `/me/fleet-memberships/${poster.id}`, { user: driver });
+
+  assert.deepEqual(await fetchPublicPoolIds(), [job.id]);
+});

@@ -20,7 +20,8 @@ export const fleet = {
   emptyMessage: 'Share your invite code. You can then offer a job to one of your drivers before the pool sees it.',
   remove: 'Remove from fleet',
   keep: 'Keep in fleet',
-  removeMessage: 'If you remove this driver, you can’t offer them jobs. They keep the jobs they have already taken.',
+  removeMessage:
+    'If you remove this driver, you can’t offer them jobs, and your open offers to them enter the pool. They keep the jobs they have already taken.',
 };
 
 export const memberships = {
@@ -34,6 +35,7 @@ export const memberships = {
   leave: 'Leave',
   leaveLabel: 'Leave {{companyName}}',
   leaveTitle: 'Leave this fleet?',
-  leaveMessage: '{{companyName}} won’t be able to offer you jobs first. You keep the jobs you have already taken.',
+  leaveMessage:
+    '{{companyName}} won’t be able to offer you jobs first, and its open offers to you enter the pool. You keep the jobs you have already taken.',
   leaveConfirm: 'Leave fleet',
 };

@@ -19,7 +19,8 @@ export const fleet = {
   emptyMessage: 'Davet kodunuzu paylaşın. Böylece bir işi havuzdan önce kendi sürücünüze teklif edebilirsiniz.',
   remove: 'Filodan çıkar',
   keep: 'Filoda kalsın',
-  removeMessage: 'Bu sürücüyü çıkarırsanız ona iş teklif edemezsiniz. Daha önce aldığı işler onda kalır.',
+  removeMessage:
+    'Bu sürücüyü çıkarırsanız ona iş teklif edemezsiniz ve ona açık teklifleriniz havuza düşer. Daha önce aldığı işler onda kalır.',
 };
 
 export const memberships = {
@@ -33,6 +34,7 @@ export const memberships = {
   leave: 'Ayrıl',
   leaveLabel: 'Ayrıl: {{companyName}}',
   leaveTitle: 'Filodan ayrılıyor musunuz?',
-  leaveMessage: '{{companyName}} işleri önce size teklif edemeyecek. Daha önce aldığınız işler sizde kalır.',
+  leaveMessage:
+    '{{companyName}} işleri önce size teklif edemeyecek ve size açık teklifleri havuza düşecek. Daha önce aldığınız işler sizde kalır.',
   leaveConfirm: 'Filodan ayrıl',
 };
