@@ -1,5 +1,6 @@
 import { getDistanceKm } from '@kerbline/domain';
 import { getBundledIndex } from './bundledPlaces.js';
+import { findMatchesNearTown } from './findMatchesNearTown.js';
 import { rankMatches } from './placeRanking.js';
 import { formatAddress, serializePlace } from './placeResponses.js';
 import { createSearchIndex } from './searchIndex.js';
@@ -24,7 +25,8 @@ function findPublicMatches(localPlaces, terms) {
   if (terms.every((term) => term.length - TERM_PREFIX.length < MIN_QUERY_LETTER_COUNT)) {
     return [];
   }
-  return localPlaces.findMatches(terms).concat(getBundledIndex().findMatches(terms));
+  const matches = localPlaces.findMatches(terms).concat(getBundledIndex().findMatches(terms));
+  return matches.some((match) => !match.hasTypo) ? matches : matches.concat(findMatchesNearTown(localPlaces, terms));
 }
 
 function findPlaces({ localPlaces, recentPlaces }, { text, origin, limit }) {

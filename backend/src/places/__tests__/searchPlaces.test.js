@@ -30,6 +30,13 @@ const FIRST_RESULT_CASES = [
   ['a name with its country', 'rabat malta', 'Rabat, Malta'],
   ["an airport's neighbouring city", 'bergamo airport', 'Il Caravaggio International Airport (BGY), Italy'],
   ['the start of a local place', 'marina cou', "Marina Court Hotel, Vjal Portomaso, St Julian's"],
+  [
+    "another name of a local place's town",
+    'marina court san giljan',
+    "Marina Court Hotel, Vjal Portomaso, St Julian's",
+  ],
+  ["a local place's neighbouring town", 'marina court sliema', "Marina Court Hotel, Vjal Portomaso, St Julian's"],
+  ["a local place's country", 'marina court malta', "Marina Court Hotel, Vjal Portomaso, St Julian's"],
   ['a street with a house number', '12 triq il-marina', 'Triq il-Marina, Pietà'],
   [
     'a pasted address',
@@ -56,6 +63,10 @@ test('ranks a nearby town above a larger namesake', () => {
 
 test('finds nothing for two typos', () => {
   assert.deepEqual(listAddresses('birkirkra maltq'), []);
+});
+
+test('finds nothing for a local place with a distant town', () => {
+  assert.deepEqual(listAddresses('marina court mellieha'), []);
 });
 
 test('finds nothing for punctuation alone', () => {
