@@ -10,6 +10,7 @@ import { splitTerms, TERM_PREFIX, toSearchText } from './searchTerms.js';
 const MIN_QUERY_LETTER_COUNT = 2;
 const MAX_RECENT_MATCH_COUNT = 5;
 const SAME_ADDRESS_RADIUS_KM = 10;
+const TERMINAL_SUFFIX = /\s(?:terminal|north|south|east|west|main|domestic)\b.*/i;
 
 function toRecentDocument(place) {
   return { place, names: [place.address], keywordText: toSearchText(place.area), isProminent: true };
@@ -47,14 +48,23 @@ function findPlaces({ localPlaces, recentPlaces }, { text, origin, limit }) {
   return [...ownPlaces, ...publicPlaces];
 }
 
+/** Returns `query`, and then shorter forms without what the data may lack: the rest of an address, or a terminal. */
+function listQueryVariants(query) {
+  const [name] = query.split(',');
+  return new Set([query, name, name.replace(TERMINAL_SUFFIX, ' airport')]);
+}
+
 function findSuggestions(sources, { query, origin, limit }) {
   if (query === '') {
     return sources.recentPlaces;
   }
-  const places = findPlaces(sources, { text: query, origin, limit });
-  // A pasted address often has parts that the data lacks. Its first part is the name.
-  const [name, ...otherParts] = query.split(',');
-  return places.length === 0 && otherParts.length > 0 ? findPlaces(sources, { text: name, origin, limit }) : places;
+  for (const text of listQueryVariants(query)) {
+    const places = findPlaces(sources, { text, origin, limit });
+    if (places.length > 0) {
+      return places;
+    }
+  }
+  return [];
 }
 
 /**

@@ -27,6 +27,8 @@ const FIRST_RESULT_CASES = [
   ['two swapped letters', 'birkikrara', 'Birkirkara, Malta'],
   ['a wrong first letter', 'virkirkara', 'Birkirkara, Malta'],
   ['words in another order', 'airport gatwick', 'London Gatwick Airport (LGW), United Kingdom'],
+  ["an airport's named terminal", 'Gatwick South Terminal', 'London Gatwick Airport (LGW), United Kingdom'],
+  ["a terminal's meeting point", 'gatwick terminal car park', 'London Gatwick Airport (LGW), United Kingdom'],
   ['a name with its country', 'rabat malta', 'Rabat, Malta'],
   ["an airport's neighbouring city", 'bergamo airport', 'Il Caravaggio International Airport (BGY), Italy'],
   ['the start of a local place', 'marina cou', "Marina Court Hotel, Vjal Portomaso, St Julian's"],
