@@ -1,9 +1,9 @@
-// The location task runs without React, so it takes its session and its jobs from storage.
+// The location task runs without React, so it takes its session, jobs and clock offset from storage.
 import { JobEventType } from '@kerbline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAuthorizationHeaders } from '../services/apiClient';
 import { sendDriverLocation } from '../services/jobApi';
-import { getServerNow } from '../services/serverClock';
+import { getServerNow, restoreClockOffset } from '../services/serverClock';
 import { createOfflineQueue } from './offlineQueue';
 import { isUnsent } from './queueItems';
 import { findRunningQueue } from './queueScheduler';
@@ -45,6 +45,7 @@ async function sharePosition({ session, queue, jobId, position }) {
 
 /** Handles one position of the location task: flushes the queue, shares the position, and ends tracking when done. */
 export async function reportTrackedPosition(adapters, { lat, lng }) {
+  await restoreClockOffset();
   const position = { lat, lng, at: getServerNow().toISOString() };
   const session = await adapters.tokenStore.readSession();
   if (!session) {

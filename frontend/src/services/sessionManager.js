@@ -2,6 +2,7 @@ import { openAccountCache } from './accountCache';
 import { setSessionToken } from './apiClient';
 import { createStore } from './createStore';
 import { queryKeys } from './queryKeys';
+import { restoreClockOffset } from './serverClock';
 import { showErrorToast } from './toasts';
 
 /**
@@ -39,6 +40,7 @@ export function createSessionManager(tokenStore) {
   }
 
   async function restoreSession() {
+    await restoreClockOffset();
     // An entry that the keystore can no longer decrypt counts as signed out.
     const session = await tokenStore.readSession().catch(() => null);
     if (session) {

@@ -1,4 +1,5 @@
 import { buildConfirmedJob } from '../../__tests__/support/fakeJobBackend';
+import { clockOffsetStore, synchronizeClock } from '../../services/serverClock';
 import { reportTrackedPosition, saveTrackedJobIds } from '../locationSharing';
 import { createQueueContext, recordAndFlush, SESSION } from './support/queueContext';
 
@@ -77,4 +78,14 @@ test.each([
 
   expect(api.requests).toEqual([]);
   expect(stopTracking).toHaveBeenCalled();
+});
+
+test("dates the first position of a new process by the server's clock", async () => {
+  const { adapters, listLocationRequests } = await createTaskContext(buildConfirmedJob('en_route'));
+  synchronizeClock('2020-06-01T12:00:00Z');
+  clockOffsetStore.setValue(0);
+
+  await reportTrackedPosition(adapters, POSITION);
+
+  expect(listLocationRequests()[0].body.at).toMatch(/^2020-06-01/);
 });
