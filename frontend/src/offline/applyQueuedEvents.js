@@ -2,7 +2,8 @@ import { Actor, canTransition, getTransitionChanges, JobEventType, JobStatus } f
 import { ItemKind, ItemState } from './queueItems';
 
 function isMissingFromJob(item, job) {
-  if (item.kind !== ItemKind.EVENT || item.job.id !== job.id || job.events?.some(({ id }) => id === item.id)) {
+  const isOfCurrentAssignment = item.job.id === job.id && item.payload.assignmentId === job.assignmentId;
+  if (item.kind !== ItemKind.EVENT || !isOfCurrentAssignment || job.events?.some(({ id }) => id === item.id)) {
     return false;
   }
   return item.state === ItemState.PENDING || (item.state === ItemState.SENT && item.jobVersion > job.version);
@@ -24,4 +25,9 @@ function applyEvent(job, { id, eventType, state, payload }) {
 /** Returns `job` as its driver should see it: with the events in `items` that this copy does not have yet. */
 export function applyQueuedEvents(job, items) {
   return items.filter((item) => isMissingFromJob(item, job)).reduce(applyEvent, job);
+}
+
+/** Returns the unsent event of `eventType` in a result of applyQueuedEvents, or undefined. */
+export function findQueuedEvent(job, eventType) {
+  return job.events?.find(({ type, isQueued }) => isQueued && type === eventType);
 }

@@ -12,6 +12,13 @@ export function isRejection(error) {
   return REJECTION_STATUSES.includes(error.status) && typeof error.code === 'string';
 }
 
+/** A proxy's own page can have status 200. Only the backend's response contains `expectedId`. */
+function assertResponseId(responseBody, expectedId) {
+  if (responseBody?.id !== expectedId) {
+    throw new Error(`Expected a response body with id "${expectedId}"`);
+  }
+}
+
 function getFailureChanges(item, error) {
   if (isRejection(error)) {
     return { state: ItemState.REJECTED, errorCode: error.code };
@@ -41,6 +48,7 @@ export function createQueueSender({ storage, token, photoStore, waitForPosition,
 
   async function sendEvent({ id, job, eventType, payload }) {
     const updatedJob = await sendJobEvent(job.id, { ...payload, id, type: eventType }, requestOptions);
+    assertResponseId(updatedJob, job.id);
     onJobUpdate?.(updatedJob);
     await changeItem(id, { state: ItemState.SENT, jobVersion: updatedJob.version, sentAt: Date.now() });
   }
@@ -51,7 +59,8 @@ export function createQueueSender({ storage, token, photoStore, waitForPosition,
       await changeItem(id, { state: ItemState.REJECTED, errorCode: 'photo_missing' });
       return;
     }
-    await uploadEvidence(job.id, { ...payload, id, photo }, requestOptions);
+    const evidence = await uploadEvidence(job.id, { ...payload, id, photo }, requestOptions);
+    assertResponseId(evidence, id);
     await storage.removeItems((item) => item.id === id);
     await photoStore.deletePhoto(id);
   }

@@ -55,3 +55,10 @@ test('does not revive a job that was cancelled meanwhile', () => {
 
   expect(applyQueuedEvents(job, [buildEventItem(job, 'picked_up')]).status).toBe('cancelled');
 });
+
+test('ignores a confirmation that was queued during an earlier assignment', () => {
+  const job = buildTakenJob({ assignmentId: 'second-assignment' });
+  const item = buildEventItem(job, 'arriving', { payload: { at: NOW, assignmentId: 'first-assignment' } });
+
+  expect(applyQueuedEvents(job, [item])).toEqual(job);
+});

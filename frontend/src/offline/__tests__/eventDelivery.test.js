@@ -165,3 +165,12 @@ test('sends the event of one job while the request of another hangs', async () =
 
   expect(backend.listEventTypes(otherJob.id)).toEqual(['en_route']);
 });
+
+test("keeps an event pending after a 200 response that is not the backend's", async () => {
+  const { queue, api } = await createQueueContext(job);
+  api.routes[EVENTS_ROUTE] = '<html>Down for maintenance</html>';
+
+  await recordAndFlush(queue, job, 'picked_up');
+
+  expect(listItemStates(queue)).toEqual(['pending event']);
+});

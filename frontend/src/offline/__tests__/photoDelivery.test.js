@@ -115,3 +115,12 @@ test('names the assignment in a photo and in its event', async () => {
   const expectedRecords = [{ assignmentId: 'first-assignment' }];
   expect(backend.getJob(job.id)).toMatchObject({ evidence: expectedRecords, events: expectedRecords });
 });
+
+test("keeps a photo after a 200 response that is not the backend's", async () => {
+  const { queue, api } = await createQueueContext(job);
+  api.routes[EVIDENCE_ROUTE] = '<html>Down for maintenance</html>';
+
+  await recordDropoff(queue, job);
+
+  expect(listItemStates(queue)).toEqual(['pending photo', 'pending event']);
+});
