@@ -1,8 +1,13 @@
 import { Actor, FeeOutcome, JobStatus, ReasonCode } from './enums.js';
 import { isUnderway } from './jobStatus.js';
-import { getMinutesUntilPickup, MINUTES_PER_DAY } from './time.js';
+import { getMinutesUntilPickup, MINUTES_PER_DAY, subtractMinutes } from './time.js';
 
 const FREE_RELEASE_MINUTES = MINUTES_PER_DAY;
+
+/** Returns the last instant at which the driver's release of an unchanged `job` is refunded. */
+export function getFreeReleaseDeadline(job) {
+  return subtractMinutes(job.pickupAt, FREE_RELEASE_MINUTES);
+}
 
 function isDriverAtFault(job, now) {
   const hasVehicleProblem = job.status === JobStatus.PROBLEM && job.problemReasonCode === ReasonCode.VEHICLE_PROBLEM;

@@ -11,11 +11,12 @@ function waitForReminderCount({ localNotifications }, expectedCount) {
   return waitFor(() => expect(localNotifications.listScheduled()).toHaveLength(expectedCount));
 }
 
-test('cancels the reminders once the backend has the confirmation', async () => {
+test('cancels the reminders once the driver has confirmed and left', async () => {
   const { adapters } = await renderActiveJob(job);
   await waitForReminderCount(adapters, 2);
 
   await pressButton('I’m arriving');
+  await pressButton('En route');
 
   await waitForReminderCount(adapters, 0);
 });

@@ -83,3 +83,38 @@ test("does not fire or reschedule a reminder after the server's copy arrived jus
 
   expect(notifications.listShown()).toHaveLength(1);
 });
+
+describe('for a confirmed job', () => {
+  const confirmedJob = { ...job, status: 'arriving', arrivalConfirmedAt: NOW };
+  const buildAtRiskAlert = (audience) => ({
+    ...SERVER_REMINDER,
+    kind: 'at_risk',
+    details: { ...job, audience, cause: 'not_departed' },
+  });
+
+  test('schedules only a reminder to leave, 30 minutes before pickup', async () => {
+    const notifications = await scheduleReminders();
+
+    await synchronizeReminders(notifications, [confirmedJob]);
+
+    expect(listScheduledUtcTimes(notifications)).toEqual(['13:00']);
+  });
+
+  test("drops the server's at-risk alert after the scheduled one fired", async () => {
+    const notifications = createFakeLocalNotifications();
+    await synchronizeReminders(notifications, [confirmedJob]);
+    notifications.showDueNotifications(Date.parse(job.pickupAt));
+
+    await showServerNotification(notifications, buildAtRiskAlert('driver'));
+
+    expect(notifications.listShown()).toMatchObject([{ title: 'Time to leave for the pickup' }]);
+  });
+
+  test("shows the poster's at-risk alert, which has no scheduled copy", async () => {
+    const notifications = createFakeLocalNotifications();
+
+    await showServerNotification(notifications, buildAtRiskAlert('poster'));
+
+    expect(notifications.listShown()).toHaveLength(1);
+  });
+});

@@ -45,6 +45,8 @@ export const confirmation = {
   timeLeft: '{{duration}} left to confirm',
   consequence: 'After {{deadline}} the job returns to the pool and your {{fee}} fee isn’t refunded.',
   consequenceWithoutFee: 'After {{deadline}} the job returns to the pool.',
+  missedTitle: 'Not confirmed, and the deadline has passed',
+  missed: 'Don’t set off unless this screen says Confirmed.',
   queued: 'Your tap counts only if it reaches us by {{deadline}}. Keep Kerbline open until it sends.',
 };
 

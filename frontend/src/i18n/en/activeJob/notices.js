@@ -1,5 +1,11 @@
 export const jobNotices = {
   offline: 'Stages and photos send when you reconnect.',
+  unsentStageTitles: {
+    en_route: '{{poster}} doesn’t know you’ve left',
+    resumed: '{{poster}} doesn’t know you’ve resumed',
+  },
+  unsentStage: 'Until this sends, you can lose the job and your {{fee}} fee. Get online or call them.',
+  unsentStageWithoutFee: 'Until this sends, you can lose the job. Get online or call them.',
   atRiskTitle: 'Time to leave for the pickup',
   atRisk: 'Pickup is at {{time}}. Until you tap En route, {{poster}} can give the job to another driver.',
   lateTitle: 'The pickup time has passed',

@@ -45,6 +45,8 @@ export const confirmation = {
   timeLeft: 'Onay için {{duration}} kaldı',
   consequence: '{{deadline}} sonrasında iş havuza döner ve {{fee}} komisyonunuz iade edilmez.',
   consequenceWithoutFee: '{{deadline}} sonrasında iş havuza döner.',
+  missedTitle: 'Onaylanmadı ve son onay saati geçti',
+  missed: 'Bu ekranda Onaylandı yazmadıkça yola çıkmayın.',
   queued: 'Onayınız ancak {{deadline}} öncesinde bize ulaşırsa geçerli olur. Gönderilene kadar Kerbline’ı açık tutun.',
 };
 

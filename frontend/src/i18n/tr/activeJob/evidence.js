@@ -51,6 +51,10 @@ export const report = {
   deadlineStillApplies: 'İşe devam edip onay vermezseniz iş havuza döner. Son onay: {{deadline}}.',
   waited: 'Sorun bildiriminde {{duration}} beklediğiniz görünür.',
   vehicleFee: 'İş, aracınız yüzünden iptal edilirse {{fee}} komisyonunuz iade edilmez.',
+  notDepartedFee:
+    'Yola çıktığınızı bildirmediniz. İş {{time}} sonrasında iptal edilirse {{fee}} komisyonunuz iade edilmez.',
+  releaseIsRefunded: 'İşi yapamayacaksanız iade almak için “İptal etmem gerekiyor” seçeneğini kullanın.',
+  refundDeadline: 'İade için son zaman: {{deadline}}.',
   chooseReasonHint: 'Ne olduğunu seçin.',
   photoHint: 'Sorunu bildirmek için fotoğraf çekin.',
   send: 'Sorunu bildir',

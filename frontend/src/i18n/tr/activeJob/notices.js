@@ -1,5 +1,11 @@
 export const jobNotices = {
   offline: 'Aşamalar ve fotoğraflar bağlantı gelince gönderilir.',
+  unsentStageTitles: {
+    en_route: '{{poster}} yola çıktığınızı bilmiyor',
+    resumed: '{{poster}} işe devam ettiğinizi bilmiyor',
+  },
+  unsentStage: 'Bu gönderilene kadar işi ve {{fee}} komisyonunuzu kaybedebilirsiniz. İnternete bağlanın veya arayın.',
+  unsentStageWithoutFee: 'Bu gönderilene kadar işi kaybedebilirsiniz. İnternete bağlanın veya arayın.',
   atRiskTitle: 'Yola çıkma zamanı',
   atRisk: 'Alış saati {{time}}. Siz yola çıkana kadar {{poster}} işi başka bir sürücüye verebilir.',
   lateTitle: 'Alış saati geçti',

@@ -3,6 +3,7 @@ import {
   getMinutesBetween,
   isAwaitingConfirmation,
   isConfirmationOpen,
+  isInLastHour,
   MINUTES_PER_HOUR,
   MS_PER_SECOND,
 } from '@kerbline/domain';
@@ -30,10 +31,9 @@ function CountdownPart({ digits, unit }) {
 }
 
 /** The bar empties during the last hour. */
-function Countdown({ job }) {
+function Countdown({ job, now }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const now = useServerNow(MS_PER_SECOND);
   const remainingMinutes = Math.max(0, getMinutesBetween(now, getConfirmationDeadline(job)));
   const { hours, minutes, seconds } = splitDuration(remainingMinutes);
   const label = t('confirmation.timeLeft', { duration: formatDuration(Math.floor(remainingMinutes)) });
@@ -63,7 +63,7 @@ function Countdown({ job }) {
 export function ConfirmationCard({ job }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const now = useServerNow();
+  const now = useServerNow(MS_PER_SECOND);
   const isOnline = useIsOnline();
   if (!isAwaitingConfirmation(job)) {
     return null;
@@ -75,6 +75,16 @@ export function ConfirmationCard({ job }) {
       ? t('confirmation.consequence', { deadline, fee: formatAmount(job.fee, job.currency) })
       : t('confirmation.consequenceWithoutFee', { deadline });
 
+  if (isInLastHour(job, now)) {
+    return (
+      <Banner
+        tone="danger"
+        icon="alarm-outline"
+        title={t('confirmation.missedTitle')}
+        message={`${consequence} ${t('confirmation.missed')}`}
+      />
+    );
+  }
   if (!isConfirmationOpen(job, now)) {
     return <Banner tone="primary" icon="alarm-outline" title={title} message={consequence} />;
   }
@@ -95,7 +105,7 @@ export function ConfirmationCard({ job }) {
             {title}
           </Typography>
         </Row>
-        <Countdown job={job} />
+        <Countdown job={job} now={now} />
         <Typography color="warningText">{consequence}</Typography>
       </Card>
     </>

@@ -16,6 +16,7 @@ import {
 import { useReturnJobs } from '../../../hooks/useReturnJobs';
 import { formatAmount, formatDistance } from '../../../i18n/format';
 import { createThemedStyles, SPACING } from '../../../theme';
+import { UnsentStageNotice } from '../activeJob/notices/UnsentStageNotice';
 import { QueueStatusBanner } from '../activeJob/QueueStatusBanner';
 import { ReturnJobList } from '../activeJob/ReturnJobList';
 import { CompletionHero, HERO_OVERLAP } from './CompletionHero';
@@ -79,6 +80,7 @@ export function JobCompletedScreen({ job }) {
       <ScrollView bounces={false}>
         <CompletionHero job={job} dropoffEvent={dropoffEvent} />
         <Column gap="md" style={styles.content}>
+          <UnsentStageNotice job={job} />
           <QueueStatusBanner jobId={job.id} />
           <Card>
             <DescriptionList items={amounts.filter(Boolean)} />

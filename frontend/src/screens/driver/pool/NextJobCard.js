@@ -1,4 +1,4 @@
-import { getLocalDate, isActive, isAwaitingConfirmation, isUnderway } from '@kerbline/domain';
+import { getLocalDate, isActive, isAwaitingConfirmation, isConfirmationOpen, isUnderway } from '@kerbline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,19 +10,10 @@ import { formatDay, formatTime, joinDetails } from '../../../i18n/format';
 import { formatConfirmationDeadline, formatRoute } from '../../../i18n/formatJob';
 import { SPACING, ThemeOverride } from '../../../theme';
 
-/** The driver's current or next job, with its confirmation deadline. Renders nothing without one. */
-export function NextJobCard({ now }) {
+function OwnJobCard({ job, label, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data, isFetched } = useActiveJobs();
-  const activeJobs = useQueuedJobs(data ?? []).filter(isActive);
-  const job = activeJobs.find(isUnderway) ?? activeJobs[0];
-
-  if (!job) {
-    return data || isFetched ? null : <Skeleton height={80} />;
-  }
   const isToday = getLocalDate(job.pickupAt, job.tz) === getLocalDate(now, job.tz);
-  const label = isUnderway(job) ? t('pool.currentJob') : t('pool.nextJob');
   return (
     <Touchable onPress={() => navigation.navigate('Job', { jobId: job.id })}>
       <Gradient isCard style={styles.card}>
@@ -53,6 +44,27 @@ export function NextJobCard({ now }) {
         </Row>
       </Gradient>
     </Touchable>
+  );
+}
+
+/** The driver's current or next job. A later job that awaits their confirmation now gets a second card. */
+export function NextJobCard({ now }) {
+  const { t } = useTranslation();
+  const { data, isFetched } = useActiveJobs();
+  const activeJobs = useQueuedJobs(data ?? []).filter(isActive);
+  const firstJob = activeJobs.find(isUnderway) ?? activeJobs[0];
+  const unconfirmedJob = activeJobs.find((job) => isAwaitingConfirmation(job) && isConfirmationOpen(job, now));
+
+  if (!firstJob) {
+    return data || isFetched ? null : <Skeleton height={80} />;
+  }
+  return (
+    <>
+      <OwnJobCard job={firstJob} label={isUnderway(firstJob) ? t('pool.currentJob') : t('pool.nextJob')} now={now} />
+      {unconfirmedJob && unconfirmedJob !== firstJob && (
+        <OwnJobCard job={unconfirmedJob} label={t('job.statuses.taken')} now={now} />
+      )}
+    </>
   );
 }
 

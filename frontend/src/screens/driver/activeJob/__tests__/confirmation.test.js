@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { buildTakenJob } from '../../../../__tests__/support/builders';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildTakenJob, DRIVER_ID } from '../../../../__tests__/support/builders';
 import { renderActiveJob } from '../../../../__tests__/support/renderActiveJob';
 import { pressButton } from '../../../../__tests__/support/renderApp';
+import { clockOffsetStore } from '../../../../services/serverClock';
 
 const job = buildTakenJob();
 
@@ -40,6 +42,23 @@ test("counts down by the server's clock", async () => {
   await renderActiveJob(job, { now: '2027-01-12T12:06:15.000Z' });
 
   expect(await screen.findByLabelText('23 min left to confirm')).toBeOnTheScreen();
+});
+
+test("still counts down by the server's clock after an offline restart", async () => {
+  await renderActiveJob(job, { now: '2027-01-12T11:40:05.000Z' });
+  await waitFor(async () => expect(await AsyncStorage.getItem(`queryCache:${DRIVER_ID}`)).toContain(job.id));
+  await screen.unmount();
+  clockOffsetStore.setValue(0);
+
+  await renderActiveJob(job, { isApiReachable: false });
+
+  expect(await screen.findByLabelText('49 min left to confirm')).toBeOnTheScreen();
+});
+
+test('tells the driver not to set off once the deadline has passed', async () => {
+  await renderActiveJob(job, { now: '2027-01-12T12:30:30.000Z' });
+
+  expect(await screen.findByText(/Don’t set off unless this screen says Confirmed/)).toBeOnTheScreen();
 });
 
 test('blocks the confirmation until 24 hours before pickup', async () => {

@@ -70,3 +70,31 @@ test('asks for exact alarms when reminders could be late', async () => {
 
   expect(await screen.findByText('Get your reminders on time')).toBeOnTheScreen();
 });
+
+test('warns that an offline departure does not protect the fee yet', async () => {
+  const { api } = await renderActiveJob(buildConfirmedJob('arriving'));
+  api.isReachable = false;
+
+  await pressButton('En route');
+
+  expect(await screen.findByText(/Until this sends, you can lose the job and your €15.00 fee/)).toBeOnTheScreen();
+});
+
+describe('with an open vehicle problem', () => {
+  const job = buildConfirmedJob('problem', { previousStatus: 'en_route', problemReasonCode: 'vehicle_problem' });
+
+  test('says that a cancellation costs the fee', async () => {
+    await renderActiveJob(job);
+
+    expect(screen.getByText(/because of your vehicle, your €15.00 fee isn’t refunded/)).toBeOnTheScreen();
+  });
+
+  test('warns that the poster does not know of an offline resumption', async () => {
+    const { api } = await renderActiveJob(job);
+    api.isReachable = false;
+
+    await pressButton('Resume job');
+
+    expect(await screen.findByText('Lantern Bay Transfers doesn’t know you’ve resumed')).toBeOnTheScreen();
+  });
+});

@@ -6,8 +6,11 @@ import { useUnsentItemCount } from '../../../../hooks/useOfflineQueue';
 import { useServerNow } from '../../../../hooks/useServerNow';
 import { formatTime, joinDetails } from '../../../../i18n/format';
 import { formatPosterName } from '../../../../i18n/formatJob';
+import { findQueuedEvent } from '../../../../offline/applyQueuedEvents';
+import { describeFeeRisk } from '../../reportProblem/describeFeeRisk';
 import { QueueStatusBanner } from '../QueueStatusBanner';
 import { ChangeNotices } from './ChangeNotices';
+import { UnsentStageNotice } from './UnsentStageNotice';
 
 function ConnectionNotice({ job, query }) {
   const { t } = useTranslation();
@@ -27,15 +30,20 @@ function ConnectionNotice({ job, query }) {
 
 function ProblemNotice({ job }) {
   const { t } = useTranslation();
+  const now = useServerNow();
   const poster = formatPosterName(job);
-  const isUnsent = job.events?.some(({ type, isQueued }) => isQueued && type === JobEventType.PROBLEM);
+  const isUnsent = Boolean(findQueuedEvent(job, JobEventType.PROBLEM));
+  const sentences = [
+    isUnsent ? t('jobNotices.problemUnsent', { poster }) : t('jobNotices.problem', { poster }),
+    describeFeeRisk(job, job.problemReasonCode, now),
+  ];
   const reason = job.problemReasonCode !== ReasonCode.OTHER && t(`job.reasons.${job.problemReasonCode}`);
   return (
     <Banner
       tone="danger"
       icon="warning-outline"
       title={isUnsent ? t('jobNotices.problemUnsentTitle') : joinDetails(t('jobNotices.problemTitle'), reason)}
-      message={isUnsent ? t('jobNotices.problemUnsent', { poster }) : t('jobNotices.problem', { poster })}
+      message={sentences.filter(Boolean).join(' ')}
     />
   );
 }
@@ -64,6 +72,7 @@ export function JobNotices({ job, query }) {
   const isOnline = useIsOnline();
   return (
     <>
+      <UnsentStageNotice job={job} />
       <ConnectionNotice job={job} query={query} />
       {hasProblem && <ProblemNotice job={job} />}
       <QueueStatusBanner jobId={job.id} isPendingHidden={!(hasProblem && isOnline)} />

@@ -108,3 +108,25 @@ test('asks before discarding typed details', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('warns that a no-show before En route can cost the fee', async () => {
+  await openReport('Passenger didn’t show', buildConfirmedJob('arriving'));
+
+  expect(screen.getByText(/if they cancel after 14:30, your €15.00 fee isn’t refunded/)).toBeOnTheScreen();
+});
+
+describe('more than 24 hours before pickup', () => {
+  const laterJob = buildTakenJob({ pickupAt: '2027-01-14T13:30:00.000Z' });
+
+  test('points from a vehicle problem to the refunded release', async () => {
+    await openReport('Vehicle problem', laterJob);
+
+    expect(screen.getByText(/choose “I need to cancel” instead to get it back/)).toBeOnTheScreen();
+  });
+
+  test('says until when a release is refunded', async () => {
+    await openReport('I need to cancel', laterJob);
+
+    expect(screen.getByText(/This applies until Wed 13 Jan, 14:30/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,12 @@
+import { screen } from '@testing-library/react-native';
+import { buildDriver, buildPage, buildTakenJob, NOW } from '../../../../__tests__/support/builders';
+import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { renderApp } from '../../../../__tests__/support/renderApp';
+
+test("shows the following job's deadline while another job is underway", async () => {
+  const jobs = [buildConfirmedJob('picked_up', { pickupAt: NOW }), buildTakenJob()];
+
+  await renderApp({ user: buildDriver(), routes: { 'GET /me/jobs': buildPage(jobs) } });
+
+  expect(await screen.findByRole('button', { name: /NOT CONFIRMED.*Confirm by 13:30/ })).toBeOnTheScreen();
+});
