@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { showErrorToast } from '../services/toasts';
 
@@ -18,6 +19,8 @@ export function useApiForm({
   fieldsByErrorCode = {},
 }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  // `mutation.isPending` changes only with the next render, which the second tap of a double tap can precede.
+  const isSendingRef = useRef(false);
 
   function showError(error) {
     const fieldErrors = error.fieldErrors ?? { [fieldsByErrorCode[error.code]]: error.code };
@@ -28,10 +31,24 @@ export function useApiForm({
     }
   }
 
-  const mutation = useMutation({ mutationFn: (values) => sendValues(values), onSuccess, onError: showError });
+  const mutation = useMutation({
+    mutationFn: (values) => sendValues(values),
+    onSuccess,
+    onError: showError,
+    onSettled: () => {
+      isSendingRef.current = false;
+    },
+  });
+
+  function startSending(values) {
+    if (!isSendingRef.current) {
+      isSendingRef.current = true;
+      mutation.mutate(values);
+    }
+  }
 
   function submitForm() {
-    return mutation.isPending ? undefined : form.handleSubmit((values) => mutation.mutate(values))();
+    return form.handleSubmit(startSending)();
   }
 
   return { form, mutation, submitForm };

@@ -7,6 +7,7 @@ import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 import { Column } from './Column';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 import { useScreenInsets } from './useScreenInsets';
@@ -89,6 +90,7 @@ export function BottomSheet({ title, subtitle, footer, isScrollable = true, onCl
           {!isFrameScrolling && footerView}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
       <ToastHost />
     </Modal>
   );
