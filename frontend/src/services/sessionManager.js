@@ -1,9 +1,10 @@
+import { i18n } from '../i18n';
 import { openAccountCache } from './accountCache';
 import { setSessionToken } from './apiClient';
 import { createStore } from './createStore';
 import { queryKeys } from './queryKeys';
 import { restoreClockOffset } from './serverClock';
-import { showErrorToast } from './toasts';
+import { showErrorToast, showSuccessToast } from './toasts';
 
 /**
  * Keeps the token store, the API client and the account's cache in step.
@@ -19,8 +20,14 @@ export function createSessionManager(tokenStore) {
   }
 
   async function handleSessionExpiry() {
+    // Anonymisation revokes the session, and that user cannot sign in again.
+    const user = sessionStore.getValue()?.cache.queryClient.getQueryData(queryKeys.profile);
     await endSession();
-    showErrorToast({ code: 'unauthenticated' });
+    if (user?.deletionRequestedAt) {
+      showSuccessToast(i18n.t('deletion.signedOut'));
+    } else {
+      showErrorToast({ code: 'unauthenticated' });
+    }
   }
 
   async function activateSession({ token, userId }, user) {

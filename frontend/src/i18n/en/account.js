@@ -37,8 +37,8 @@ export const deletion = {
   title: 'Delete your data?',
   message:
     'We delete your name, contact details, vehicle, photos, locations and the passenger details of jobs you posted. The other side keeps only amounts, dates and areas. This can’t be undone.',
-  openPostings_one: 'Your open job is cancelled now',
-  openPostings_other: 'Your {{count}} open jobs are cancelled now',
+  openPostings_one: 'Your open job will be cancelled',
+  openPostings_other: 'Your {{count}} open jobs will be cancelled',
   unfinishedJobs_one: '{{count}} job must finish first',
   unfinishedJobs_other: '{{count}} jobs must finish first',
   unfinishedMessage: 'Until then you stay signed in, but you can’t post or take jobs.',
@@ -48,6 +48,7 @@ export const deletion = {
   confirmWithoutPayout: 'Delete and give up my payout',
   addAccountTitle: 'Add your bank account first',
   addAccountMessage: 'Without it we can’t pay your card earnings, and you can’t add it after deletion.',
+  signedOut: 'You’re signed out, and your data is being deleted.',
   pendingTitle: 'Deletion requested',
   pendingMessage: 'Your data is deleted once your jobs have finished. You can’t post or take new jobs.',
 };

@@ -60,7 +60,7 @@ export const fieldErrors = {
   pickup_in_past: 'This time has already passed.',
   pickup_not_later: 'Choose a time after the current pickup.',
   locked_while_taken: 'This can’t change once a driver has the job.',
-  earnings_reduced: 'Earnings can’t go down once a driver has the job.',
+  earnings_reduced: 'This can’t go down once a driver has the job.',
   exceeds_driver_seats: 'The driver’s vehicle doesn’t have this many seats.',
   not_in_fleet: 'This driver isn’t in your fleet any more.',
 };

@@ -48,6 +48,7 @@ export const deletion = {
   confirmWithoutPayout: 'Ödemeyi almadan sil',
   addAccountTitle: 'Önce banka hesabınızı ekleyin',
   addAccountMessage: 'Hesap olmadan kart kazançlarınızı ödeyemeyiz; silme sonrasında hesap ekleyemezsiniz.',
+  signedOut: 'Oturumunuz kapatıldı, verileriniz siliniyor.',
   pendingTitle: 'Silme talebi alındı',
   pendingMessage: 'İşleriniz bitince verileriniz silinir. Yeni iş yayınlayamaz veya alamazsınız.',
 };

@@ -60,7 +60,7 @@ export const fieldErrors = {
   pickup_in_past: 'Bu saat geçti.',
   pickup_not_later: 'Mevcut alış saatinden sonraki bir saati seçin.',
   locked_while_taken: 'İşi bir sürücü aldıktan sonra bu değiştirilemez.',
-  earnings_reduced: 'İşi bir sürücü aldıktan sonra kazanç düşürülemez.',
+  earnings_reduced: 'İşi bir sürücü aldıktan sonra bu tutar düşürülemez.',
   exceeds_driver_seats: 'Sürücünün aracında bu kadar koltuk yok.',
   not_in_fleet: 'Bu sürücü artık filonuzda değil.',
 };

@@ -67,6 +67,7 @@ export const jobForm = {
   clearForm: 'Clear form',
   saveChanges: 'Save changes',
   saved: 'Changes saved',
+  savedAfterAll: 'Your last save went through after all',
   takenTitle: '{{name}} has this job',
   takenMessage:
     'The fee, currency, payment method and class are fixed, and earnings can’t go down. After a new time or address, the driver may release the job with a refund.',

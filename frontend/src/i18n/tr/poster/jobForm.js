@@ -67,6 +67,7 @@ export const jobForm = {
   clearForm: 'Formu temizle',
   saveChanges: 'Değişiklikleri kaydet',
   saved: 'Değişiklikler kaydedildi',
+  savedAfterAll: 'Son gönderdiğiniz değişiklikler kaydedilmiş',
   takenTitle: 'Bu işi {{name}} aldı',
   takenMessage:
     'Komisyon, para birimi, ödeme şekli ve sınıf değişmez, kazanç düşürülemez. Saat veya adres değişirse sürücü işi iadeyle bırakabilir.',

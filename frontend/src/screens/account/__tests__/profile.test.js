@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDriver, DRIVER_ID, NOW } from '../../../__tests__/support/builders';
+import { FakeApiError } from '../../../__tests__/support/fakeApi';
 import { fillField, pressButton, pressControl, renderApp } from '../../../__tests__/support/renderApp';
 
 const CACHE_KEY = `queryCache:${DRIVER_ID}`;
@@ -128,6 +129,18 @@ describe('data deletion', () => {
     await pressButton(/Add your bank account first/);
 
     expect(await screen.findByLabelText('IBAN')).toBeOnTheScreen();
+  });
+
+  test('explains the sign-out that follows the request', async () => {
+    const { api } = await renderProfile({ routes });
+    await pressButton('Request data deletion');
+    await pressButton('Delete my data');
+    await screen.findByText('Deletion requested');
+    api.routes['GET /me/earnings'] = () => Promise.reject(new FakeApiError(401, 'unauthenticated'));
+
+    await pressControl('tab', 'Earnings');
+
+    expect(await screen.findByText('You’re signed out, and your data is being deleted.')).toBeOnTheScreen();
   });
 
   test('shows a confirmed request as pending', async () => {

@@ -35,6 +35,8 @@ export function JobDetailScreen({ job, query, notice }) {
   const now = useServerNow();
   const [isMapScrolledAway, setIsMapScrolledAway] = useState(false);
   const isOpen = job.status === JobStatus.OPEN;
+  // A former driver gets no `driverId`, and would take the next driver's progress for their own.
+  const isStatusShown = isOpen || job.status === JobStatus.CANCELLED || Boolean(job.driverId);
   const bottomInsetStyle = { paddingBottom: insets.bottom };
   const mapHeight = height * MAP_HEIGHT_RATIO - (getPoolRibbonTone(job) ? RIBBON_HEIGHT : 0);
 
@@ -66,7 +68,7 @@ export function JobDetailScreen({ job, query, notice }) {
                 <Typography role="heading" variant="heading1" style={styles.title}>
                   {formatPickupTime(job, now)}
                 </Typography>
-                <JobStatusBadge status={job.status} />
+                {isStatusShown && <JobStatusBadge status={job.status} />}
               </Row>
               <Typography variant="small" color="textSecondary">
                 {joinDetails(formatRouteDistance(job), formatDuration(job.durationMinutes), formatPosterName(job))}

@@ -60,7 +60,7 @@ test('rejects lower earnings on a taken job', async () => {
 
   await pressButton('Save changes');
 
-  expect(await screen.findByText(/Earnings can’t go down/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Earnings: This can’t go down/)).toBeOnTheScreen();
 });
 
 test("shows the backend's seat limit under the passenger count", async () => {
@@ -92,6 +92,31 @@ test('does not undo a change that was made elsewhere', async () => {
 
   await screen.findByText('This job changed while you were editing');
   expect(await saveChanges(app)).toEqual({ notes: 'Child seat', version: 2 });
+});
+
+describe('after a stored save whose response was lost', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderEditJob(OPEN_JOB, () => Promise.reject(new FakeApiError(504)));
+    await pressButton('More bags');
+    await pressButton('Save changes');
+    await screen.findByText(/Something went wrong/);
+    await app.updateJob({ luggage: 4 });
+  });
+
+  test('reports the save instead of a conflict', async () => {
+    expect(await screen.findByText('Your last save went through after all')).toBeOnTheScreen();
+    expect(screen.queryByText('This job changed while you were editing')).not.toBeOnTheScreen();
+  });
+
+  test('sends a value that the user has restored', async () => {
+    app.api.routes[EDIT_ROUTE] = OPEN_JOB;
+
+    await pressButton('Fewer bags');
+
+    expect(await saveChanges(app)).toMatchObject({ luggage: 3 });
+  });
 });
 
 test('disables saving once the driver has confirmed', async () => {

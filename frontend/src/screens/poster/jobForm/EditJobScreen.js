@@ -17,7 +17,7 @@ export function EditJobScreen({ navigation, route }) {
   const now = useServerNow();
   const scrollRef = useRef(null);
   const { job } = useJob(route.params.jobId);
-  const { form, mutation, submitForm, lockedFields, hasConflict } = useEditJobForm(job);
+  const { form, mutation, submitForm, lockedFields, hasConflict, isFailedSaveStored } = useEditJobForm(job);
   const { isDirty } = useFormState({ control: form.control });
   const isEditable = canTransition(job, { type: JobEventType.EDITED, actor: Actor.POSTER }, now);
   const isTaken = job.status === JobStatus.TAKEN;
@@ -32,6 +32,7 @@ export function EditJobScreen({ navigation, route }) {
 
   const footer = (
     <Column gap="md">
+      {isFailedSaveStored && <Banner tone="success" icon="checkmark-circle" title={t('jobForm.savedAfterAll')} />}
       {hasConflict && isEditable && (
         <Banner
           title={

@@ -11,6 +11,10 @@ import { showErrorToast, showSuccessToast } from '../../../services/toasts';
 import { convertFormValues, createJobFormSchema } from './jobFormSchema';
 import { buildEditValues } from './jobFormValues';
 
+function isEmpty(changes) {
+  return Object.keys(changes).length === 0;
+}
+
 function takeSnapshot(job) {
   const values = buildEditValues(job);
   return {
@@ -25,15 +29,21 @@ function takeSnapshot(job) {
  * The result of useApiForm for the live `job`. It sends only what the user changed since the form opened, so a save
  * after a conflict does not undo a change from elsewhere. `lockedFields` is also fixed then, so that the user can
  * still undo a change that has become forbidden.
+ *
+ * A save whose response was lost may be stored. `isFailedSaveStored` is true once `job` shows that it is.
  */
 export function useEditJobForm(job) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [snapshot] = useState(() => takeSnapshot(job));
+  const [sentChanges, setSentChanges] = useState({});
 
   async function sendValues(fields) {
-    const changes = getJobChanges(snapshot.fields, fields);
-    if (Object.keys(changes).length > 0) {
+    // The fields of a failed save are sent again, even if the user has restored their original values.
+    const resentFields = Object.fromEntries(Object.keys(sentChanges).map((field) => [field, fields[field]]));
+    const changes = { ...resentFields, ...getJobChanges(snapshot.fields, fields) };
+    if (!isEmpty(changes)) {
+      setSentChanges(changes);
       storeJob(queryClient, await editJob(job.id, { ...changes, version: job.version }));
       showSuccessToast(t('jobForm.saved'));
     }
@@ -49,9 +59,12 @@ export function useEditJobForm(job) {
   );
   const apiForm = useApiForm({ schema, defaultValues: snapshot.values, sendValues, onError: handleError });
   const isSaving = apiForm.mutation.isPending || apiForm.mutation.isSuccess;
+  const hasNewVersion = job.version !== snapshot.version && !isSaving;
+  const isFailedSaveStored = hasNewVersion && !isEmpty(sentChanges) && isEmpty(getJobChanges(job, sentChanges));
   return {
     ...apiForm,
     lockedFields: snapshot.lockedFields,
-    hasConflict: job.version !== snapshot.version && !isSaving,
+    isFailedSaveStored,
+    hasConflict: hasNewVersion && !isFailedSaveStored,
   };
 }

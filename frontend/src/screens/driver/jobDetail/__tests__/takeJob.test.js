@@ -109,3 +109,12 @@ test('keeps checking a payment whose outcome is unknown', async () => {
 
   expect(await screen.findByText('The job is yours')).toBeOnTheScreen();
 });
+
+test("hides the next driver's status from a former driver", async () => {
+  const assignment = { endEventType: 'released_auto', endedBy: 'monitor' };
+  await renderJobDetail({ job: buildJob({ status: 'arriving', driverId: null, assignment }) });
+
+  await screen.findByText('This job was returned to the pool');
+
+  expect(screen.queryByText('Confirmed')).not.toBeOnTheScreen();
+});
