@@ -1,8 +1,16 @@
 import { registrationSchema, Role } from '@kerbline/domain';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { EmailField, fromPhoneInput, NameFields, PasswordField, PhoneField, toPhoneInput } from '../../components/form';
+import {
+  DiscardChangesGuard,
+  EmailField,
+  fromPhoneInput,
+  NameFields,
+  PasswordField,
+  PhoneField,
+  toPhoneInput,
+} from '../../components/form';
 import { Button, Column } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { registerAccount } from '../../services/accountApi';
@@ -37,6 +45,7 @@ export function RegisterScreen({ navigation }) {
     onSuccess: startSession,
   });
   const role = useWatch({ control: form.control, name: 'role' });
+  const { isDirty } = useFormState({ control: form.control });
 
   const footer = (
     <>
@@ -54,6 +63,7 @@ export function RegisterScreen({ navigation }) {
       <PhoneField form={form} name="phone" nextField="email" />
       <EmailField form={form} nextField="password" />
       <PasswordField form={form} isNew onSubmit={submitForm} />
+      <DiscardChangesGuard hasChanges={isDirty} />
     </AuthLayout>
   );
 }

@@ -68,3 +68,11 @@ test('shows a registered email as an error of its field', async () => {
 
   expect(await screen.findByText(/This email already has an account/)).toBeOnTheScreen();
 });
+
+test('asks before leaving a filled form', async () => {
+  await openFilledForm();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
