@@ -15,7 +15,7 @@ export const DateRangeContext = createContext({});
 export function CalendarDay({ date, marking = {}, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { selected: isSelected = false, dotCount = 0, isPast, description } = marking;
+  const { selected: isSelected = false, dotCount = 0, isPast, isToday, description } = marking;
   const { minDate = date.dateString, maxDate = date.dateString } = useContext(DateRangeContext);
   const isDisabled = date.dateString < minDate || date.dateString > maxDate;
   const unselectedColor = isPast ? 'textSecondary' : 'text';
@@ -25,10 +25,11 @@ export function CalendarDay({ date, marking = {}, onPress }) {
       aria-label={joinDetails(
         formatDate(date.dateString, t('time.longDatePattern')),
         description,
+        isToday && t('time.today'),
         isSelected && t('common.selected'),
       )}
       disabled={isDisabled}
-      style={[styles.day, isSelected && styles.selectedDay, isDisabled && styles.disabledDay]}
+      style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay, isDisabled && styles.disabledDay]}
       onPress={() => onPress(date)}
     >
       <Typography
@@ -56,6 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.surface,
   },
+  today: { backgroundColor: colors.primaryFill },
   selectedDay: { backgroundColor: colors.primary },
   disabledDay: { opacity: 0.35 },
   dots: { height: 5, flexDirection: 'row', gap: 3 },

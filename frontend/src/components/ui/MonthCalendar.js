@@ -42,7 +42,7 @@ function MonthHeader({ month, addMonth }) {
 
 /**
  * A month grid that opens at the month of `selectedDate`. Dates are "YYYY-MM-DD".
- * `markings` maps a date to `{ dotCount, isPast, description }`.
+ * `markings` maps a date to `{ dotCount, isPast, isToday, description }`.
  */
 export function MonthCalendar({ selectedDate, markings, minDate, maxDate, onSelectDate, onMonthChange }) {
   return (

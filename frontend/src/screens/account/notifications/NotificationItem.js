@@ -28,7 +28,7 @@ function formatSentAt({ sentAt, readAt }, now) {
     : formatDate(sentDate, 'D MMM');
 }
 
-export function NotificationItem({ notification, now }) {
+export function NotificationItem({ notification, isLatestReminder, now }) {
   const navigation = useNavigation();
   const { mutate: markRead } = useMarkNotificationsRead();
   const { id, kind, jobId, readAt } = notification;
@@ -60,7 +60,7 @@ export function NotificationItem({ notification, now }) {
           </Typography>
         </Column>
       </Touchable>
-      {kind === NotificationKind.CONFIRM_REMINDER && <ReminderAction jobId={jobId} now={now} style={styles.action} />}
+      {isLatestReminder && <ReminderAction jobId={jobId} now={now} style={styles.action} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { NotificationKind } from '@kerbline/domain';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import {
@@ -21,6 +22,11 @@ import { showErrorToast } from '../../../services/toasts';
 import { SPACING } from '../../../theme';
 import { NotificationItem } from './NotificationItem';
 import { buildNotificationSections } from './notificationSections';
+
+/** `notifications` is sorted newest first. */
+function findLatestReminder(notifications, jobId) {
+  return notifications.find((item) => item.kind === NotificationKind.CONFIRM_REMINDER && item.jobId === jobId);
+}
 
 function EmptyInbox({ query }) {
   const { t } = useTranslation();
@@ -71,7 +77,11 @@ export function NotificationsScreen({ route }) {
         )}
         renderItem={({ item, index, section }) => (
           <ListCardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <NotificationItem notification={item} now={now} />
+            <NotificationItem
+              notification={item}
+              isLatestReminder={item === findLatestReminder(query.items, item.jobId)}
+              now={now}
+            />
           </ListCardSegment>
         )}
         ListHeaderComponent={<ConnectivityBanner query={query} />}

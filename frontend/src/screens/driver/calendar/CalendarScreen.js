@@ -25,7 +25,7 @@ import { formatDayHeading, getDeviceTimeZone } from '../../../i18n/format';
 import { SPACING } from '../../../theme';
 import { CalendarJobItem } from './CalendarJobItem';
 
-function buildMarkings(jobsByDate) {
+function buildMarkings(jobsByDate, today) {
   const entries = [...jobsByDate].map(([date, jobs]) => [
     date,
     {
@@ -34,7 +34,8 @@ function buildMarkings(jobsByDate) {
       description: i18n.t('job.jobCount', { count: jobs.length }),
     },
   ]);
-  return Object.fromEntries(entries);
+  const markings = Object.fromEntries(entries);
+  return { ...markings, [today]: { ...markings[today], isToday: true } };
 }
 
 function DayJobs({ jobs, query }) {
@@ -93,7 +94,7 @@ export function CalendarScreen() {
       <Card isFlush style={styles.calendarCard}>
         <MonthCalendar
           selectedDate={selectedDate}
-          markings={buildMarkings(jobsByDate)}
+          markings={buildMarkings(jobsByDate, today)}
           onSelectDate={setChosenDate}
           onMonthChange={selectMonth}
         />

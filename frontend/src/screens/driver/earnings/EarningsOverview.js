@@ -43,6 +43,7 @@ export function EarningsOverview({ earnings, today }) {
   const currencies = listCurrencies(earnings);
   const currency = chosenCurrency ?? currencies[0];
   const totals = getPeriodTotals(earnings, period, currency);
+  const hasPaidFees = getPeriodTotals(earnings, 'allTime', currency).chargedFees > 0;
   const payout = earnings.payouts.find((entry) => entry.currency === currency);
 
   return (
@@ -72,7 +73,7 @@ export function EarningsOverview({ earnings, today }) {
             subtitle={t('earnings.paidOut', { amount: formatAmount(payout.paidAmount, currency) })}
           />
         )}
-        {totals.chargedFees > 0 && (
+        {hasPaidFees && (
           <ListItem
             leading={<IconTile icon="receipt-outline" tone="neutral" />}
             title={t('fees.title')}

@@ -4,9 +4,8 @@ import { pressButton, renderApp } from '../../../../__tests__/support/renderApp'
 
 const job = buildTakenJob();
 
-async function renderInbox(kind, details) {
+async function renderInbox(kind, details, ids = ['notification']) {
   const notification = {
-    id: 'notification',
     kind,
     jobId: job.id,
     sentAt: NOW,
@@ -19,13 +18,17 @@ async function renderInbox(kind, details) {
     routes: {
       'GET /me/jobs': buildPage([job]),
       [`GET /jobs/${job.id}`]: job,
-      'GET /notifications': () => buildPage([{ ...notification, readAt }], { unreadCount: readAt ? 0 : 1 }),
+      'GET /notifications': () =>
+        buildPage(
+          ids.map((id) => ({ ...notification, id, readAt })),
+          { unreadCount: readAt ? 0 : ids.length },
+        ),
       'POST /notifications/read': () => {
         readAt = NOW;
       },
     },
   });
-  await pressButton('Notifications · 1 unread');
+  await pressButton(`Notifications · ${ids.length} unread`);
   return app;
 }
 
@@ -67,6 +70,12 @@ test('confirms a job from its reminder', async () => {
   await waitFor(() =>
     expect(api.getRequests(`POST /jobs/${job.id}/events`)).toMatchObject([{ body: { type: 'arriving' } }]),
   );
+});
+
+test("offers the confirmation once for a job's two reminders", async () => {
+  await renderInbox('confirm_reminder', {}, ['second', 'first']);
+
+  expect(await screen.findAllByRole('button', { name: 'I’m arriving' })).toHaveLength(1);
 });
 
 test('shows an offline confirmation as not confirmed', async () => {

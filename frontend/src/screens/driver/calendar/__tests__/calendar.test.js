@@ -25,6 +25,14 @@ test("marks the date in the job's zone, not the phone's", async () => {
   expect(await screen.findByRole('button', { name: 'Friday 15 January 2027 · 1 job' })).toBeOnTheScreen();
 });
 
+test('marks today while another day is selected', async () => {
+  await renderCalendar([]);
+
+  await pressButton('Thursday 14 January 2027');
+
+  expect(await screen.findByRole('button', { name: 'Tuesday 12 January 2027 · Today' })).toBeOnTheScreen();
+});
+
 test('requests the next month when it is opened', async () => {
   const { api } = await renderCalendar([]);
 

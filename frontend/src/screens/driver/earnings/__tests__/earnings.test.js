@@ -86,3 +86,9 @@ test('subtracts refunds from charges in the fee statement', async () => {
 
   expect(await screen.findByText('€37.00')).toBeOnTheScreen();
 });
+
+test('links to the fees when all of them belong to another period', async () => {
+  await renderEarnings({ month: [] });
+
+  expect(await screen.findByRole('button', { name: /Fees on your card/ })).toBeOnTheScreen();
+});
