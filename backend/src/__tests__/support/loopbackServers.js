@@ -5,6 +5,8 @@ import { text as readText } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
+const MAIL_TIMEOUT_MS = 120_000;
+
 export async function listenOnLoopback(server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return server.address().port;
@@ -41,6 +43,8 @@ export async function startSmtpServer(t, options) {
   // A client that refuses the certificate ends the handshake, which the server reports as an error.
   smtpServer.on('error', () => {});
   t.after(() => smtpServer.close());
-  const firstMail = once(emitter, 'mail').then(([mail]) => mail);
+  const firstMail = once(emitter, 'mail', { signal: AbortSignal.timeout(MAIL_TIMEOUT_MS) }).then(([mail]) => mail);
+  // A test that expects no mail never awaits `firstMail`.
+  firstMail.catch(() => {});
   return { url: `smtp://127.0.0.1:${await listenOnLoopback(smtpServer.server)}`, firstMail };
 }
