@@ -41,6 +41,15 @@ export const ACTIVE_JOB_SCENARIOS = {
     await captureState('active-returned-to-pool', 'This job was returned to the pool');
   },
 
+  'active-departure-offline': async ({ phone, backend, captureState }) => {
+    const { job, driver } = await arrangeJob(backend, { stage: 'arriving', leadMinutes: 20 });
+    await phone.openJob(driver, job);
+    await phone.waitForText('Time to leave');
+    await phone.setOffline(true);
+    await phone.pressButtons('En route');
+    await captureState('active-departure-unsent', 'doesn’t know you’ve left');
+  },
+
   'active-en-route': async ({ phone, backend, captureState }) => {
     const { job, driver } = await arrangeJob(backend, { stage: 'en_route', leadMinutes: 20 });
     await phone.openJob(driver, job);

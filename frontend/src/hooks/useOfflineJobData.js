@@ -1,3 +1,4 @@
+import { JobEventType } from '@kerbline/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
@@ -20,7 +21,14 @@ export function useJobPrefetch({ data: jobs, dataUpdatedAt }) {
   }, [queryClient, jobs, dataUpdatedAt]);
 }
 
-/** Deletes the draft photos of jobs that are no longer in the result of useActiveJobs. A cached list is not trusted. */
+/** A drop-off photo proves that the drive took place, so it is sent. One of an unsubmitted report is deleted. */
+async function settleOrphanPhotos(queue, orphanItems) {
+  const isDropoffPhoto = ({ eventType }) => eventType === JobEventType.DROPPED_OFF;
+  await queue.discardItems(orphanItems.filter((item) => !isDropoffPhoto(item)));
+  await queue.sendDraftPhotos(orphanItems.filter(isDropoffPhoto));
+}
+
+/** Settles the draft photos of jobs that are no longer in the result of useActiveJobs. A cached list is not trusted. */
 export function useDraftPhotoCleanup({ data: jobs, isSuccess, isFetchedAfterMount }) {
   const queue = useOfflineQueue();
   const { crashReporter } = useAdapters();
@@ -30,7 +38,7 @@ export function useDraftPhotoCleanup({ data: jobs, isSuccess, isFetchedAfterMoun
     const isOrphan = ({ state, job }) => state === ItemState.DRAFT && !jobs.some(({ id }) => id === job.id);
     const orphanItems = isListCurrent ? queue.itemsStore.getValue().filter(isOrphan) : [];
     if (orphanItems.length > 0) {
-      queue.discardItems(orphanItems).catch(crashReporter.recordError);
+      settleOrphanPhotos(queue, orphanItems).catch(crashReporter.recordError);
     }
   }, [queue, crashReporter, jobs, isListCurrent]);
 }

@@ -77,12 +77,21 @@ export function createOfflineQueue({ session, adapters: { photoStore, location }
       state: ItemState.DRAFT,
       eventType,
       job: summarizeJob(job),
-      payload: { takenAt: photo.takenAt },
+      payload: { takenAt: photo.takenAt, assignmentId: job.assignmentId },
       failureCount: 0,
     };
     await photoStore.savePhoto(item.id, photo);
     attachPosition(item.id);
     await storage.updateItems((items) => [...items, item]);
+  }
+
+  /** Uploads `draftItems` although their event can no longer be recorded. */
+  async function sendDraftPhotos(draftItems) {
+    await storage.changeItems(
+      (item) => item.state === ItemState.DRAFT && draftItems.some(({ id }) => id === item.id),
+      ({ payload }) => ({ state: ItemState.PENDING, payload: { ...payload, eventId: randomUUID() } }),
+    );
+    await flushQueue();
   }
 
   /** Removes drafts or rejected items, with their files. */
@@ -104,6 +113,7 @@ export function createOfflineQueue({ session, adapters: { photoStore, location }
     loadItems: storage.loadItems,
     recordEvent,
     addDraftPhoto,
+    sendDraftPhotos,
     discardItems,
     retryFailedPhotos,
     flushQueue,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { NOW } from '../../../../__tests__/support/builders';
 import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
 import { renderActiveJob, takePhoto } from '../../../../__tests__/support/renderActiveJob';
@@ -83,4 +83,13 @@ test("offers no further photo at the backend's limit", async () => {
   await takePhoto();
 
   expect(screen.queryByRole('button', { name: 'Add photo' })).not.toBeOnTheScreen();
+});
+
+test('sends a drop-off photo whose job was cancelled before the drop-off was tapped', async () => {
+  const { backend, changeJob } = await renderActiveJob(job);
+  await takePhoto();
+
+  await changeJob({ status: 'cancelled' });
+
+  await waitFor(() => expect(backend.getJob(job.id).evidence).toHaveLength(1));
 });
