@@ -46,6 +46,8 @@ export async function up(database) {
      termsChangedAt DATETIME(3) NULL,
      releasedAt DATETIME(3) NULL,
      releaseCount INT NOT NULL DEFAULT 0,
+     finalPlate VARCHAR(20) NULL,
+     finalVehicleModel VARCHAR(100) NULL,
      remindedThresholdMinutes SMALLINT NULL,
      isAtRiskAlertSent BOOLEAN NOT NULL DEFAULT FALSE,
      isStillOpenAlertSent BOOLEAN NOT NULL DEFAULT FALSE,

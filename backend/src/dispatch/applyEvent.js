@@ -63,6 +63,7 @@ function handleDelay(transaction, { job, event }) {
   return notifyDriverOfChange(transaction, job, { cause: event.type, changedFields: ['pickupAt'] });
 }
 
+/** A finished job keeps the vehicle that its driver had then, because the driver can replace it in their profile. */
 async function storeFinalVehicle({ database }, job) {
   const { plate, model } = await findVehicle(database, job.driverId);
   await updateJob(database, job.id, { finalPlate: plate, finalVehicleModel: model });
