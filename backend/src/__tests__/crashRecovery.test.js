@@ -75,4 +75,8 @@ test('recovers from SIGKILL', async (t) => {
   for (const [observation, occurrences] of [...groupBy(observations, (text) => text)].sort()) {
     t.diagnostic(`${observation}: ${occurrences.length}`);
   }
+  assert.ok(
+    observations.some((text) => text.startsWith('killed during')),
+    'No kill interrupted a workload',
+  );
 });

@@ -14,6 +14,9 @@ import { createTestContext, START_TIME, startExtraInstance } from './support/tes
 
 const MAX_SEQUENCE_LENGTH = 250;
 
+// About 1 command in 100 completes a job, and the winners of races decide which. A short run continues until one has.
+const MAX_COMMAND_COUNT_WITHOUT_COMPLETION = 3000;
+
 const context = createTestContext();
 
 async function startSystem(t) {
@@ -48,21 +51,25 @@ async function runSequence(system, commands) {
   assertSettledInvariants(await readModel(system));
 }
 
+function hasCompletedJob({ outcomes }) {
+  return outcomes.some(({ name, hasSucceeded }) => name === 'driver dropped_off' && hasSucceeded);
+}
+
 test('follows the reference rules and keeps the invariants for random commands', async (t) => {
   const system = await startSystem(t);
   const sequences = fc.commands(COMMANDS, { maxCommands: MAX_SEQUENCE_LENGTH, size: 'max' });
   const property = fc.asyncProperty(sequences, (commands) => runSequence(system, commands));
 
   // Each sequence has its own seed, so that FAULT_SEED repeats it. A race's winner varies, so shrinking is off.
-  for (let seed = FAULT_SEED; system.outcomes.length < MODEL_COMMAND_COUNT; seed += 1) {
+  for (let seed = FAULT_SEED; system.outcomes.length < MODEL_COMMAND_COUNT || !hasCompletedJob(system); seed += 1) {
+    assert.ok(
+      hasCompletedJob(system) || system.outcomes.length < MAX_COMMAND_COUNT_WITHOUT_COMPLETION,
+      `No job was completed within ${system.outcomes.length} commands`,
+    );
     await fc.assert(property, { seed, numRuns: 1, unbiased: true, endOnFailure: true });
   }
 
   for (const [name, outcomes] of [...groupBy(system.outcomes, (outcome) => outcome.name)].sort()) {
     t.diagnostic(`${name}: ${outcomes.filter(({ hasSucceeded }) => hasSucceeded).length} of ${outcomes.length}`);
   }
-  const hasCompletedJob = system.outcomes.some(
-    ({ name, hasSucceeded }) => name === 'driver dropped_off' && hasSucceeded,
-  );
-  assert.ok(hasCompletedJob, `No job was completed within MODEL_COMMAND_COUNT=${MODEL_COMMAND_COUNT} commands`);
 });

@@ -47,10 +47,12 @@ test('rejects a card for an unknown intent', async () => {
 
 test('the development server reports its port over IPC, and seeds nothing with --no-seed', async (t) => {
   const environment = { DATABASE_URL: context.databaseUrl, PORT: '0' };
-  const { childProcess, stop } = startProcess(new URL('../../server.js', import.meta.url), environment, ['--no-seed']);
+  const serverUrl = new URL('../../server.js', import.meta.url);
+  const { childProcess, waitForOutput, stop } = startProcess(serverUrl, environment, ['--no-seed']);
   t.after(stop);
 
-  const [{ port }] = await once(childProcess, 'message');
+  // waitForOutput rejects if the server exits, where `once` alone would never settle.
+  const [[{ port }]] = await Promise.all([once(childProcess, 'message'), waitForOutput(/Backend:/)]);
 
   const response = await fetch(`http://127.0.0.1:${port}/dev/gateway-log`);
   assert.deepEqual([response.status, await listRows(context, 'users')], [200, []]);

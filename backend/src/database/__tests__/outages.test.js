@@ -138,7 +138,9 @@ for (const [name, arrange] of Object.entries(WORKLOADS)) {
 
       await disconnectAtStep(system, workload, stepNumber);
 
-      await assertRecovery(system, workload);
+      await assertRecovery(system, workload).catch((cause) => {
+        throw new Error(`No recovery from a disconnect at step ${stepNumber}`, { cause });
+      });
     }
   });
 }
