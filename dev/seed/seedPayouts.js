@@ -1,4 +1,4 @@
-import { markReceived } from '@kerbline/backend/src/payouts/markReceived.js';
+import { markPayoutsReceived } from '@kerbline/backend/src/payouts/markPayoutsReceived.js';
 import { createBatch, markBatchPaid } from '@kerbline/backend/src/payouts/payoutBatches.js';
 import { listDuePayoutsForUpdate } from '@kerbline/backend/src/payouts/payoutRepository.js';
 import { getLocalDate, getStartOfLocalDate, getWeekStart } from '@kerbline/domain';
@@ -12,7 +12,7 @@ export async function seedPayouts(context, agencies) {
     const invoice = { posterId, currency: 'EUR', through };
     const payouts = await listDuePayoutsForUpdate(context.database, invoice);
     if (payouts.length > 0) {
-      await markReceived(context, { ...invoice, amount: payouts.reduce((sum, { amount }) => sum + amount, 0) });
+      await markPayoutsReceived(context, { ...invoice, amount: payouts.reduce((sum, { amount }) => sum + amount, 0) });
     }
   }
   const { batchId } = await createBatch(context);

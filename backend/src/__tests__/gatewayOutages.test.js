@@ -6,7 +6,7 @@ import { createSmtpMailGateway } from '../gateways/smtpMailGateway.js';
 import { createValhallaRoutingGateway } from '../gateways/valhallaRoutingGateway.js';
 import { createWhatsappMessageGateway } from '../gateways/whatsappMessageGateway.js';
 import { RECOVERY_WAIT_OPTIONS } from './faults/settings.js';
-import { registerAccount, updateProfile } from './support/accountBuilders.js';
+import { registerAccount, requestPasswordReset, updateProfile } from './support/accountBuilders.js';
 import {
   confirmPayment,
   createTransfer,
@@ -103,7 +103,7 @@ test('accepts a password reset request and logs the failure when SMTP times out'
   const errorLog = t.mock.method(context.logger, 'error', () => {}).mock;
   const { email } = await registerAccount(context);
 
-  const { status } = await context.sendRequest('POST', '/auth/forgot', { body: { email } });
+  const { status } = await requestPasswordReset(context, email);
 
   assert.deepEqual([status, errorLog.calls.map((call) => call.arguments[0].err.code)], [202, ['ETIMEDOUT']]);
 });

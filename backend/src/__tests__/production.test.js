@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { addMinutes, MINUTES_PER_DAY } from '@kerbline/domain';
 import { ACCEPTED_CARD_NUMBER } from '../../../dev/fakes/gateways/fakeFeeGateway.js';
-import { PASSWORD, registerDriver, signIn, updateProfile } from './support/accountBuilders.js';
+import { PASSWORD, registerDriver, requestPasswordReset, signIn, updateProfile } from './support/accountBuilders.js';
 import {
   confirmPayment,
   createPayment,
@@ -23,6 +23,7 @@ import { assertError, createTestContext } from './support/testContext.js';
 const REPOSITORY_URL = new URL('../../..', import.meta.url);
 const MAIN_URL = new URL('../main.js', import.meta.url);
 const PAYOUTS_COMMAND_URL = new URL('../payoutsCommand.js', import.meta.url);
+const NEW_PASSWORD = 'a new password';
 
 const context = createTestContext();
 
@@ -76,30 +77,42 @@ test('charges a fee, and has sent its WhatsApp message and refund when it exits 
   assert.deepEqual([whatsapp.requests.length, exitCode], [1, 0]);
 });
 
-test('resets a password by mail, and logs JSON without any secret', async (t) => {
+/** Requests a reset mail, opens its link and sets NEW_PASSWORD. Returns the link's token. */
+async function resetPasswordByMail({ server, smtp }, email) {
+  await requestPasswordReset(server, email);
+  const { text } = await smtp.firstMail;
+  const [, path, token] = /https:\/\/api\.example\.com(\/reset-password\?token=(\S+))/.exec(text);
+  await server.sendRequest('GET', path);
+  await server.sendRequest('POST', '/auth/reset', { body: { token, password: NEW_PASSWORD } });
+  return token;
+}
+
+test('resets a password by mail', async (t) => {
+  const { server, smtp } = await startProduction(t);
+  const { email } = await registerDriver(server);
+
+  await resetPasswordByMail({ server, smtp }, email);
+
+  assert.equal((await signIn(server, email, NEW_PASSWORD)).status, 200);
+});
+
+test('logs requests as JSON without any secret', async (t) => {
   const { server, smtp } = await startProduction(t);
   const driver = await registerDriver(server);
   await savePayoutAccount(server, driver);
+  const resetToken = await resetPasswordByMail({ server, smtp }, driver.email);
+  await signIn(server, driver.email, NEW_PASSWORD);
 
-  await server.sendRequest('POST', '/auth/forgot', { body: { email: driver.email } });
-  const [, path, token] = /https:\/\/api\.example\.com(\/reset-password\?token=(\S+))/.exec(
-    (await smtp.firstMail).text,
-  );
-  await server.sendRequest('GET', path);
-  await server.sendRequest('POST', '/auth/reset', { body: { token, password: 'a new password' } });
-  const { status } = await signIn(server, driver.email, 'a new password');
   const { stdout } = await server.stop();
 
-  assert.equal(status, 200);
+  const logLines = stdout.trim().split('\n');
+  const secrets = [resetToken, driver.token, PASSWORD, NEW_PASSWORD, IBAN, STRIPE_KEYS.secretKey];
   assert.partialDeepStrictEqual(
-    stdout
-      .trim()
-      .split('\n')
-      .map((line) => JSON.parse(line)),
+    logLines.map((line) => JSON.parse(line)),
     [{ req: { path: '/reset-password' } }],
   );
   assert.deepEqual(
-    [token, driver.token, PASSWORD, IBAN, STRIPE_KEYS.secretKey].filter((secret) => stdout.includes(secret)),
+    secrets.filter((secret) => stdout.includes(secret)),
     [],
   );
 });

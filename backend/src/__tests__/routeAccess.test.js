@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildVehicle } from './support/accountBuilders.js';
-import { joinFleet } from './support/fleetBuilders.js';
-import { AIRPORT, fetchResource, postJob, sendEvent, uploadPhoto } from './support/jobBuilders.js';
+import { fetchFleet, joinFleet } from './support/fleetBuilders.js';
+import { AIRPORT, postJob, sendEvent, uploadPhoto } from './support/jobBuilders.js';
 import { IBAN } from './support/payoutBuilders.js';
 import { createReassignedJob } from './support/reassignedJob.js';
 import { createTestContext, START_TIME, startInstance } from './support/testContext.js';
@@ -45,8 +45,7 @@ const ACCESS_CASES = [
   {
     route: 'POST /me/fleet-memberships',
     statuses: expectForDrivers(201),
-    send: async (user, { viewers }) =>
-      joinFleet(context, user, (await fetchResource(context, viewers.poster, '/me/fleet')).inviteCode),
+    send: async (user, { viewers }) => joinFleet(context, user, (await fetchFleet(context, viewers.poster)).inviteCode),
   },
   { route: 'DELETE /me/fleet-memberships/:id', statuses: expectForDrivers(204) },
   { route: 'GET /notifications', statuses: expectForEveryone(200) },

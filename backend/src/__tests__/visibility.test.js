@@ -4,6 +4,7 @@ import { registerAgency, registerDriver } from './support/accountBuilders.js';
 import { createOffer } from './support/fleetBuilders.js';
 import {
   createTransfer,
+  editJob,
   fetchJob,
   fetchResource,
   getSuccessBody,
@@ -177,8 +178,7 @@ test('shows the offered driver the job without private fields', async () => {
 });
 
 function editFlightNumber({ job, poster }) {
-  const body = { version: job.version, flightNumber: 'LH 1310' };
-  return context.sendRequest('PATCH', `/jobs/${job.id}`, { user: poster, body });
+  return editJob(context, poster, job, { flightNumber: 'LH 1310' });
 }
 
 test('sends an edited offer over SignalR to its driver with the flight number and without private fields', async () => {

@@ -4,7 +4,7 @@ import { CURRENCIES, formatDecimalAmount, idSchema, instantSchema, parseAmount }
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
 import { listBatches } from './batchRepository.js';
-import { markReceived } from './markReceived.js';
+import { markPayoutsReceived } from './markPayoutsReceived.js';
 import { createBatch, markBatchPaid, readBatch } from './payoutBatches.js';
 import { listAmountsDue } from './payoutRepository.js';
 
@@ -71,8 +71,8 @@ async function exportNewBatch(context, outputPath) {
   try {
     return (await writeBatch(context, batchId, outputPath)) + warning;
   } catch (cause) {
-    const advice = `The batch is stored. Write it with: export --batch ${batchId} --output FILE`;
-    throw new Error(`${cause.message}\n${advice}`, { cause });
+    const recoveryHint = `The batch is stored. Write it with: export --batch ${batchId} --output FILE`;
+    throw new Error(`${cause.message}\n${recoveryHint}`, { cause });
   }
 }
 
@@ -86,7 +86,7 @@ const COMMANDS = [
     name: 'mark-received',
     requiredOptions: ['poster', 'currency', 'amount', 'through'],
     run: async (context, { poster, ...payment }) =>
-      `Recorded the payment. Funded jobs: ${await markReceived(context, { ...payment, posterId: poster })}.`,
+      `Recorded the payment. Funded jobs: ${await markPayoutsReceived(context, { ...payment, posterId: poster })}.`,
   },
   { name: 'export', requiredOptions: ['output'], optionalOptions: ['batch'], run: exportBatch },
   {
@@ -108,17 +108,17 @@ function parseOptions({ requiredOptions = [], optionalOptions = [] }, args) {
   );
   const texts = parseArgs({ args, options }).values;
   const values = {};
-  const problems = [];
+  const errorMessages = [];
   for (const name of new Set([...requiredOptions, ...Object.keys(texts)])) {
     const [schema, expectation] = OPTIONS[name];
     const { success, data } = schema.safeParse(texts[name]?.trim());
     values[name] = data;
     if (!success) {
-      problems.push(`--${name} is ${name in texts ? 'invalid' : 'missing'}: expected ${expectation}`);
+      errorMessages.push(`--${name} is ${name in texts ? 'invalid' : 'missing'}: expected ${expectation}`);
     }
   }
-  if (problems.length > 0) {
-    throw new Error([...problems, USAGE].join('\n'));
+  if (errorMessages.length > 0) {
+    throw new Error([...errorMessages, USAGE].join('\n'));
   }
   return values;
 }

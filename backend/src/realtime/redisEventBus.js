@@ -27,7 +27,7 @@ export async function createRedisEventBus(publisher, { url, keyPrefix }, logger)
   }
 
   /** The other instances stayed subscribed, so they cannot know that this one failed to publish. */
-  function announceLostMessages() {
+  function publishInterruption() {
     if (hasLostMessages) {
       hasLostMessages = false;
       publish(BusTopic.INTERRUPTED);
@@ -43,7 +43,7 @@ export async function createRedisEventBus(publisher, { url, keyPrefix }, logger)
     }
   }
 
-  publisher.on('ready', announceLostMessages);
+  publisher.on('ready', publishInterruption);
   subscriber.on('ready', subscribeToChannel);
   subscriber.on('close', () => {
     isSubscribed = false;

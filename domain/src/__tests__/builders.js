@@ -1,5 +1,7 @@
 import { subtractMinutes } from '../time.js';
 
+const METERS_PER_LATITUDE_DEGREE = 111_195;
+
 export const PICKUP_AT = '2027-01-12T13:30:00.000Z';
 export const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 500 };
 
@@ -29,6 +31,11 @@ export function buildJob(overrides = {}) {
     releaseCount: 0,
     ...overrides,
   };
+}
+
+export function getPointNorthOfPickup(meters) {
+  const { pickupLat, pickupLng } = buildJob();
+  return { lat: pickupLat + meters / METERS_PER_LATITUDE_DEGREE, lng: pickupLng };
 }
 
 export function buildDriver(overrides = {}) {

@@ -14,6 +14,9 @@ export const KILL_COUNT = readInteger('KILL_COUNT', 3);
 export const DISCONNECT_COUNT = readInteger('DISCONNECT_COUNT', 6);
 export const FUZZ_RUN_COUNT = readInteger('FUZZ_RUN_COUNT', 20);
 
+// A parser call costs far less than a request.
+export const PARSER_PROPERTY_OPTIONS = { seed: FAULT_SEED, numRuns: 10 * FUZZ_RUN_COUNT };
+
 export const RAISED_REQUEST_LIMITS = { perSession: 1_000_000, perAddress: 1_000_000 };
 
 /** For `t.waitFor`. The timeout only ends a test that would never pass. */

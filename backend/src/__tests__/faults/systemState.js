@@ -5,8 +5,8 @@ import { listRows } from '../support/testContext.js';
 // A table precedes the tables that it references.
 const JOB_TABLES = ['evidence', 'jobEvents', 'notifications', 'payouts', 'feePayments', 'assignments', 'jobs'];
 
-/** The row that a successful POST promises, by the last segment of its path. */
-const PROMISED_ROWS = {
+/** The row that a successful POST acknowledges, by the last segment of its path. */
+const ACKNOWLEDGED_WRITE_GETTERS = {
   jobs: (requestBody) => ({ table: 'jobs', id: requestBody.id }),
   events: (requestBody) => ({ table: 'jobEvents', id: requestBody.id }),
   evidence: (requestBody) => ({ table: 'evidence', id: requestBody.get('id') }),
@@ -19,9 +19,9 @@ export function trackRequests(sendRequest, acknowledgedWrites) {
   return async function sendTrackedRequest(method, path, options) {
     const response = await sendRequest(method, path, options);
     assert.ok(response.status < 500, `${method} ${path} responded ${response.status} ${response.body?.message}`);
-    const getPromisedRow = PROMISED_ROWS[path.split('/').at(-1)];
-    if (method === 'POST' && response.status < 300 && getPromisedRow) {
-      acknowledgedWrites.push(getPromisedRow(options.body, response.body));
+    const getAcknowledgedWrite = ACKNOWLEDGED_WRITE_GETTERS[path.split('/').at(-1)];
+    if (method === 'POST' && response.status < 300 && getAcknowledgedWrite) {
+      acknowledgedWrites.push(getAcknowledgedWrite(options.body, response.body));
     }
     return response;
   };

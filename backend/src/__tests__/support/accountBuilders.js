@@ -23,9 +23,13 @@ export async function registerAccount(context, overrides) {
   return { ...body.user, token: body.token };
 }
 
+export function saveVehicle(context, driver, overrides) {
+  return context.sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle(overrides) });
+}
+
 export async function registerDriver(context, { vehicle, ...overrides } = {}) {
   const driver = await registerAccount(context, overrides);
-  await context.sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle(vehicle) });
+  await saveVehicle(context, driver, vehicle);
   return driver;
 }
 
@@ -41,6 +45,18 @@ export function registerAgency(context, overrides = {}) {
 
 export function signIn(context, email, password = PASSWORD, requestOptions = {}) {
   return context.sendRequest('POST', '/auth/login', { body: { email, password }, ...requestOptions });
+}
+
+export function signOut(context, user) {
+  return context.sendRequest('POST', '/auth/logout', { user });
+}
+
+export function requestPasswordReset(context, email) {
+  return context.sendRequest('POST', '/auth/forgot', { body: { email } });
+}
+
+export function requestDeletion(context, user) {
+  return context.sendRequest('DELETE', '/me', { user });
 }
 
 export function updateProfile(context, user, changes) {

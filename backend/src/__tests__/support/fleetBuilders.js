@@ -1,6 +1,10 @@
 import { registerAgency, registerDriver } from './accountBuilders.js';
 import { createTransfer, fetchResource } from './jobBuilders.js';
 
+export function fetchFleet(context, agency) {
+  return fetchResource(context, agency, '/me/fleet');
+}
+
 export function joinFleet(context, driver, inviteCode) {
   return context.sendRequest('POST', '/me/fleet-memberships', { user: driver, body: { inviteCode } });
 }
@@ -8,7 +12,7 @@ export function joinFleet(context, driver, inviteCode) {
 /** Returns a new agency as `poster`, and a `driver` in its fleet. */
 export async function createFleet(context) {
   const [poster, driver] = await Promise.all([registerAgency(context), registerDriver(context)]);
-  const { inviteCode } = await fetchResource(context, poster, '/me/fleet');
+  const { inviteCode } = await fetchFleet(context, poster);
   await joinFleet(context, driver, inviteCode);
   return { poster, driver };
 }

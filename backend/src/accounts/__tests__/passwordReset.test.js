@@ -1,16 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PASSWORD, registerAccount, signIn } from '../../__tests__/support/accountBuilders.js';
+import { PASSWORD, registerAccount, requestPasswordReset, signIn } from '../../__tests__/support/accountBuilders.js';
 import { connectToHub } from '../../__tests__/support/hubClient.js';
 import { assertError, createTestContext, listRows } from '../../__tests__/support/testContext.js';
 
 const NEW_PASSWORD = 'yeni şifre & 100%';
 
 const context = createTestContext();
-
-function postForgot(email) {
-  return context.sendRequest('POST', '/auth/forgot', { body: { email } });
-}
 
 function postReset(token) {
   return context.sendRequest('POST', '/auth/reset', { body: { token, password: NEW_PASSWORD } });
@@ -26,7 +22,7 @@ function submitForm(token, password) {
 
 async function createPasswordReset(overrides) {
   const user = await registerAccount(context, overrides);
-  await postForgot(` ${user.email.toUpperCase()}`);
+  await requestPasswordReset(context, ` ${user.email.toUpperCase()}`);
   const [mail] = context.gateways.mail.sentMessages;
   const [, token] = /^https:\/\/api\.example\.com\/reset-password\?token=([\w-]+)$/m.exec(mail.text);
   return { user, mail, token };
@@ -48,7 +44,7 @@ test("writes the mail in the user's language", async () => {
 });
 
 test('accepts an unknown email and sends no mail', async () => {
-  const response = await postForgot('unknown@example.com');
+  const response = await requestPasswordReset(context, 'unknown@example.com');
 
   assert.deepEqual([response.status, context.gateways.mail.sentMessages], [202, []]);
 });
@@ -77,14 +73,22 @@ test('rejects a token after 1 hour', async () => {
   assertError(await postReset(token), 400, 'invalid_reset_token');
 });
 
-test("revokes the user's sessions and closes their sockets", async () => {
+test("revokes the user's sessions", async () => {
+  const { user, token } = await createPasswordReset();
+
+  await postReset(token);
+
+  assertError(await context.sendRequest('GET', '/me', { user }), 401, 'unauthenticated');
+});
+
+test("closes the user's sockets", async () => {
   const { user, token } = await createPasswordReset();
   const client = await connectToHub(context, user);
 
   await postReset(token);
 
   await client.closed;
-  assertError(await context.sendRequest('GET', '/me', { user }), 401, 'unauthenticated');
+  assert.deepEqual(await client.readFrame(), [{ type: 7, error: 'The session was revoked', allowReconnect: false }]);
 });
 
 test("serves a page that links to the app's reset screen", async () => {

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { registerAgency, registerDriver, signIn, updateProfile } from '../../__tests__/support/accountBuilders.js';
+import {
+  registerAgency,
+  registerDriver,
+  signIn,
+  signOut,
+  updateProfile,
+} from '../../__tests__/support/accountBuilders.js';
 import { assertError, createTestContext } from '../../__tests__/support/testContext.js';
 
 const ALERT_AREA = { name: 'Sliema', lat: 35.9117, lng: 14.5037, radiusKm: 10 };
@@ -58,7 +64,7 @@ test('clears the push token on sign-out', async () => {
   const driver = await registerDriver(context);
   await updateProfile(context, driver, { pushToken: 'device-1' });
 
-  await context.sendRequest('POST', '/auth/logout', { user: driver });
+  await signOut(context, driver);
 
   assert.equal((await signIn(context, driver.email)).body.user.pushToken, null);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildRegistration } from '../../__tests__/support/accountBuilders.js';
-import { createTestContext } from '../../__tests__/support/testContext.js';
+import { assertError, createTestContext, listRows } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();
 
@@ -34,7 +34,7 @@ test('rejects an email that is registered in another letter case', async () => {
 
   const response = await postRegistration({ email: ' Luke@Example.com ' });
 
-  assert.deepEqual([response.status, response.body.code], [409, 'email_taken']);
+  assertError(response, 409, 'email_taken');
 });
 
 test('names every invalid field', async () => {
@@ -57,5 +57,5 @@ test('names the exceeded limit in the message', async () => {
 test('stores no user for invalid input', async () => {
   await postRegistration({ phone: '12' });
 
-  assert.deepEqual(await context.database.selectFrom('users').selectAll().execute(), []);
+  assert.deepEqual(await listRows(context, 'users'), []);
 });

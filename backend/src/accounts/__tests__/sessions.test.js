@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTES_PER_DAY } from '@kerbline/domain';
-import { PASSWORD, registerDriver, signIn } from '../../__tests__/support/accountBuilders.js';
+import { PASSWORD, registerDriver, signIn, signOut } from '../../__tests__/support/accountBuilders.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();
@@ -31,7 +31,7 @@ test('responds identically to a wrong password and an unknown email', async () =
 test('revokes the token on sign-out', async () => {
   const driver = await registerDriver(context);
 
-  await context.sendRequest('POST', '/auth/logout', { user: driver });
+  await signOut(context, driver);
 
   assert.equal(await getProfileStatus(driver), 401);
 });

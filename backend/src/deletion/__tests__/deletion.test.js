@@ -5,6 +5,7 @@ import {
   buildRegistration,
   registerAgency,
   registerDriver,
+  requestDeletion,
   updateProfile,
 } from '../../__tests__/support/accountBuilders.js';
 import { createFleet } from '../../__tests__/support/fleetBuilders.js';
@@ -40,12 +41,8 @@ const POSTING_VALUES = [
 
 const context = createTestContext();
 
-function requestDeletion(user) {
-  return context.sendRequest('DELETE', '/me', { user });
-}
-
 async function deleteUser(user) {
-  await requestDeletion(user);
+  await requestDeletion(context, user);
   await context.runMonitorAt(START_TIME);
 }
 
@@ -110,27 +107,34 @@ test('cancels the open postings and leaves the assigned ones', async () => {
   const { poster } = await createTransfer(context, 'open');
   await createTransfer(context, 'taken', { poster });
 
-  await requestDeletion(poster);
+  await requestDeletion(context, poster);
 
   assert.deepEqual((await listRows(context, 'jobs')).map(({ status }) => status).sort(), ['cancelled', 'taken']);
 });
 
 test('keeps the time of the first request', async () => {
   const driver = await registerDriver(context);
-  await requestDeletion(driver);
+  await requestDeletion(context, driver);
   context.clock.advanceMinutes(5);
 
-  const { status, body } = await requestDeletion(driver);
+  const { status, body } = await requestDeletion(context, driver);
 
   assert.deepEqual([status, body.deletionRequestedAt], [202, START_TIME]);
 });
 
-test('blocks posting and taking', async () => {
-  const { job, driver } = await createTransfer(context, 'open');
+test('blocks posting', async () => {
+  const driver = await registerDriver(context);
 
-  await requestDeletion(driver);
+  await requestDeletion(context, driver);
 
   assertError(await postJob(context, driver), 409, 'deletion_requested');
+});
+
+test('blocks taking', async () => {
+  const { job, driver } = await createTransfer(context, 'open');
+
+  await requestDeletion(context, driver);
+
   assertError(await createPayment(context, driver, job), 409, 'deletion_requested');
 });
 
@@ -146,7 +150,7 @@ for (const actor of ['driver', 'poster']) {
 
 test('cancels a posting that returns to the pool after the request', async () => {
   const { job, driver, poster } = await createTransfer(context, 'taken');
-  await requestDeletion(poster);
+  await requestDeletion(context, poster);
 
   await context.runMonitorAt(getTimeBeforePickup(60));
 

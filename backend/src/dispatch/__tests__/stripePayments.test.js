@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
+import { requestDeletion } from '../../__tests__/support/accountBuilders.js';
 import {
   createPayment,
   createTransfer,
@@ -21,15 +22,15 @@ async function startStripeInstance(t) {
   return { instance, stripe };
 }
 
-/** Calls `interfere` after Stripe has handled the next call of a gateway method, before the backend has its result. */
-function interceptNextResult(t, { gateways }, methodName, interfere) {
+/** Calls `onResult` after Stripe has handled the next call of a gateway method, before the backend has its result. */
+function interceptNextResult(t, { gateways }, methodName, onResult) {
   const originalMethod = gateways.fee[methodName];
-  async function callAndInterfere(...methodArguments) {
+  async function interceptCall(...methodArguments) {
     const result = await originalMethod(...methodArguments);
-    await interfere();
+    await onResult();
     return result;
   }
-  t.mock.method(gateways.fee, methodName, callAndInterfere, { times: 1 });
+  t.mock.method(gateways.fee, methodName, interceptCall, { times: 1 });
 }
 
 function listRefundStatuses(stripe) {
@@ -151,7 +152,7 @@ test('deletes the customer of an anonymised driver', async (t) => {
   const { instance, stripe } = await startStripeInstance(t);
   const { driver } = await createTransfer(instance, 'completed');
 
-  await instance.sendRequest('DELETE', '/me', { user: driver });
+  await requestDeletion(instance, driver);
   await instance.runMonitorAt(START_TIME);
 
   assert.equal(stripe.state.customers.size, 0);

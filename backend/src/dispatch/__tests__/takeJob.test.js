@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
 import { DECLINED_CARD_NUMBER } from '../../../../dev/fakes/gateways/fakeFeeGateway.js';
-import { registerAccount, registerAgency, registerDriver } from '../../__tests__/support/accountBuilders.js';
+import {
+  registerAccount,
+  registerAgency,
+  registerDriver,
+  requestDeletion,
+} from '../../__tests__/support/accountBuilders.js';
 import {
   confirmPayment,
   createPayment,
@@ -125,7 +130,7 @@ const CHANGES_DURING_PAYMENT = {
   job_changed: ({ poster, job }) => editJob(context, poster, job, { earnings: 5000 }),
   job_unavailable: ({ poster, job }) => sendEvent(context, poster, job, { type: 'cancelled' }),
   pickup_too_soon: () => context.clock.setTime(getTimeBeforePickup(59)),
-  deletion_requested: ({ driver }) => context.sendRequest('DELETE', '/me', { user: driver }),
+  deletion_requested: ({ driver }) => requestDeletion(context, driver),
 };
 
 for (const [expectedCode, applyChange] of Object.entries(CHANGES_DURING_PAYMENT)) {

@@ -45,12 +45,18 @@ for (const [size, expectedWidth] of Object.entries({ full: 1600, thumbnail: 320 
   });
 }
 
-test('applies the EXIF orientation and removes the metadata', async () => {
+test('applies the EXIF orientation', async () => {
   const image = buildImage({ width: 40, height: 20 }).withMetadata({ orientation: 6 }).jpeg();
 
-  const { width, height, exif } = await readStoredMetadata(image);
+  const { width, height } = await readStoredMetadata(image);
 
-  assert.deepEqual([width, height, exif], [20, 40, undefined]);
+  assert.deepEqual([width, height], [20, 40]);
+});
+
+test('removes the EXIF metadata', async () => {
+  const { exif } = await readStoredMetadata(buildImage().withMetadata({ orientation: 6 }).jpeg());
+
+  assert.equal(exif, undefined);
 });
 
 test('stores one photo for concurrent uploads with the same id', async () => {

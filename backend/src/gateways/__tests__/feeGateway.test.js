@@ -11,18 +11,18 @@ import { createStripeFeeGateway } from '../stripeFeeGateway.js';
 
 const CHARGE = { paymentId: 'payment-1', amount: 1500, currency: 'EUR', customerId: 'cus_1' };
 
-function setUpFake() {
+function createFakeFixture() {
   const gateway = createFakeFeeGateway();
   return { gateway, submitCard: gateway.submitCard, countRefunds: () => gateway.refunds.length };
 }
 
-async function setUpStripe(t) {
+async function createStripeFixture(t) {
   const stub = await startStripeStub(t);
   const gateway = createStripeFeeGateway({ ...STRIPE_KEYS, apiUrl: stub.url });
   return { gateway, stub, submitCard: stub.submitCard, countRefunds: () => stub.state.refunds.size };
 }
 
-/** Adds `intentId` to the result of a set-up function. With `cardNumber`, that card has been submitted. */
+/** Adds `intentId` to `fixture`. With `cardNumber`, that card has been submitted. */
 async function addIntent(fixture, cardNumber) {
   const { providerIntentId } = await fixture.gateway.createIntent('job-1', 'driver-1', CHARGE);
   if (cardNumber) {
@@ -31,10 +31,10 @@ async function addIntent(fixture, cardNumber) {
   return { ...fixture, intentId: providerIntentId };
 }
 
-for (const [name, setUp] of Object.entries({ fake: setUpFake, Stripe: setUpStripe })) {
+for (const [name, createFixture] of Object.entries({ fake: createFakeFixture, Stripe: createStripeFixture })) {
   describe(`FeeGateway contract: ${name}`, () => {
     test('returns the same intent for the same payment', async (t) => {
-      const { gateway, intentId } = await addIntent(await setUp(t));
+      const { gateway, intentId } = await addIntent(await createFixture(t));
 
       const intent = await gateway.createIntent('job-1', 'driver-1', CHARGE);
 
@@ -44,14 +44,14 @@ for (const [name, setUp] of Object.entries({ fake: setUpFake, Stripe: setUpStrip
     const cardsByStatus = { incomplete: null, declined: DECLINED_CARD_NUMBER, charged: ACCEPTED_CARD_NUMBER };
     for (const [status, cardNumber] of Object.entries(cardsByStatus)) {
       test(`reports an intent as ${status}`, async (t) => {
-        const { gateway, intentId } = await addIntent(await setUp(t), cardNumber);
+        const { gateway, intentId } = await addIntent(await createFixture(t), cardNumber);
 
         assert.deepEqual(await gateway.confirm(intentId), { status, amount: 1500, currency: 'EUR' });
       });
     }
 
     test('cancels an unpaid intent idempotently', async (t) => {
-      const { gateway, intentId } = await addIntent(await setUp(t), DECLINED_CARD_NUMBER);
+      const { gateway, intentId } = await addIntent(await createFixture(t), DECLINED_CARD_NUMBER);
 
       await gateway.cancelIntent(intentId);
       await gateway.cancelIntent(intentId);
@@ -60,13 +60,13 @@ for (const [name, setUp] of Object.entries({ fake: setUpFake, Stripe: setUpStrip
     });
 
     test('refuses to cancel a charged intent', async (t) => {
-      const { gateway, intentId } = await addIntent(await setUp(t), ACCEPTED_CARD_NUMBER);
+      const { gateway, intentId } = await addIntent(await createFixture(t), ACCEPTED_CARD_NUMBER);
 
       await assert.rejects(gateway.cancelIntent(intentId));
     });
 
     test('refunds a charge once for concurrent and repeated calls', async (t) => {
-      const { gateway, intentId, countRefunds } = await addIntent(await setUp(t), ACCEPTED_CARD_NUMBER);
+      const { gateway, intentId, countRefunds } = await addIntent(await createFixture(t), ACCEPTED_CARD_NUMBER);
 
       await Promise.all([gateway.refundIntent(intentId), gateway.refundIntent(intentId)]);
       const result = await gateway.refundIntent(intentId);
@@ -75,7 +75,7 @@ for (const [name, setUp] of Object.entries({ fake: setUpFake, Stripe: setUpStrip
     });
 
     test('refuses to refund an unpaid intent', async (t) => {
-      const { gateway, intentId } = await addIntent(await setUp(t));
+      const { gateway, intentId } = await addIntent(await createFixture(t));
 
       await assert.rejects(gateway.refundIntent(intentId));
     });
@@ -84,14 +84,22 @@ for (const [name, setUp] of Object.entries({ fake: setUpFake, Stripe: setUpStrip
 
 describe('Stripe', () => {
   async function createPendingRefund(t) {
-    const fixture = await addIntent(await setUpStripe(t), ACCEPTED_CARD_NUMBER);
+    const fixture = await addIntent(await createStripeFixture(t), ACCEPTED_CARD_NUMBER);
     fixture.stub.state.initialRefundStatus = 'pending';
     await fixture.gateway.refundIntent(fixture.intentId);
     return fixture;
   }
 
-  test("reuses a driver's customer, and returns what the card sheet needs for saved cards", async (t) => {
-    const { gateway, stub } = await setUpStripe(t);
+  test("reuses a driver's customer", async (t) => {
+    const { gateway, stub } = await createStripeFixture(t);
+
+    await gateway.createIntent('job-1', 'driver-1', CHARGE);
+
+    assert.equal(stub.state.customers.size, 0);
+  });
+
+  test('returns what the card sheet needs for saved cards', async (t) => {
+    const { gateway } = await createStripeFixture(t);
 
     const intent = await gateway.createIntent('job-1', 'driver-1', CHARGE);
 
@@ -101,7 +109,6 @@ describe('Stripe', () => {
       customerSessionClientSecret: 'cuss_secret_cus_1',
     };
     assert.partialDeepStrictEqual(intent, expectedFields);
-    assert.equal(stub.state.customers.size, 0);
   });
 
   test('reports a pending refund as incomplete without creating another', async (t) => {
@@ -120,14 +127,14 @@ describe('Stripe', () => {
   });
 
   test('accepts a refund that the operator made in the dashboard', async (t) => {
-    const { gateway, stub, intentId } = await addIntent(await setUpStripe(t), ACCEPTED_CARD_NUMBER);
+    const { gateway, stub, intentId } = await addIntent(await createStripeFixture(t), ACCEPTED_CARD_NUMBER);
     stub.createRefund({ payment_intent: intentId });
 
     assert.deepEqual(await gateway.refundIntent(intentId), { isComplete: true });
   });
 
   test('deletes a customer idempotently', async (t) => {
-    const { gateway, stub } = await setUpStripe(t);
+    const { gateway, stub } = await createStripeFixture(t);
     const customerId = await gateway.findOrCreateCustomer('driver-1', null);
 
     await gateway.deleteCustomer(customerId);
@@ -151,7 +158,7 @@ describe('Stripe', () => {
 
   for (const [type, object, expectedEvent] of WEBHOOK_CASES) {
     test(`parses the webhook ${type}`, async (t) => {
-      const { gateway } = await setUpStripe(t);
+      const { gateway } = await createStripeFixture(t);
       const { body, headers } = buildWebhookRequest(type, object);
 
       assert.deepEqual(gateway.parseWebhook(Buffer.from(body), headers), expectedEvent);
@@ -159,7 +166,7 @@ describe('Stripe', () => {
   }
 
   test('rejects a webhook that is signed with another secret', async (t) => {
-    const { gateway } = await setUpStripe(t);
+    const { gateway } = await createStripeFixture(t);
     const { body, headers } = buildWebhookRequest('payment_intent.succeeded', { id: 'pi_1' }, 'whsec_other');
 
     assert.throws(() => gateway.parseWebhook(Buffer.from(body), headers), {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
-import { buildVehicle } from '../../__tests__/support/accountBuilders.js';
+import { saveVehicle } from '../../__tests__/support/accountBuilders.js';
 import {
   createTransfer,
   editJob,
@@ -59,7 +59,7 @@ for (const [status, expectedPlate] of Object.entries({ taken: 'NEW 001', complet
   test(`shows plate ${expectedPlate} on a ${status} job after its driver replaces KLY 482`, async () => {
     const { job, driver, poster } = await createTransfer(context, status);
 
-    await context.sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle({ plate: 'NEW 001' }) });
+    await saveVehicle(context, driver, { plate: 'NEW 001' });
 
     assert.equal((await fetchJob(context, poster, job)).driver.plate, expectedPlate);
   });

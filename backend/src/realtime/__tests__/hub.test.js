@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HubConnectionBuilder, LogLevel } from '@microsoft/signalr';
-import { registerAgency, registerDriver, signIn } from '../../__tests__/support/accountBuilders.js';
+import { registerAgency, registerDriver, signIn, signOut } from '../../__tests__/support/accountBuilders.js';
 import { createFleet, createOffer } from '../../__tests__/support/fleetBuilders.js';
 import { connectToHub, getHubUrl, openHubSocket } from '../../__tests__/support/hubClient.js';
 import {
@@ -47,7 +47,7 @@ test('sends drivers the same view of a job as the pool lists', async () => {
   assert.deepEqual(await client.readEvents('jobChanged'), [{ jobId: job.id, version: 1, job: items[0] }]);
 });
 
-test('tells other drivers that a job left the pool, and nothing about its stages', async () => {
+test('sends other drivers only the removal of a job that is taken and confirmed', async () => {
   const { job, driver } = await createTransfer(context, 'open');
   const client = await connectNewDriver();
 
@@ -190,7 +190,7 @@ test('closes only the socket of the session that signs out', async () => {
   const client = await connectToHub(context, driver);
   const otherClient = await connectToHub(context, { ...driver, token: otherSession.token });
 
-  await context.sendRequest('POST', '/auth/logout', { user: driver });
+  await signOut(context, driver);
 
   await client.closed;
   await createTransfer(context, 'open');

@@ -2,7 +2,7 @@
 import * as fc from 'fast-check';
 
 // Characters that grow when their case changes or they are normalised, are not valid UTF-8, or mean something in SQL.
-const AWKWARD_CHARACTERS = [
+const EDGE_CASE_CHARACTERS = [
   'x',
   'ß',
   'İ',
@@ -65,7 +65,7 @@ function listBoundaryValues(schema) {
     ...limits.flatMap((limit) => [limit - 1, limit, limit + 1]),
     ...(schema.type === 'number' ? EXTREME_NUMBERS : []),
     ...(EXTREME_VALUES_BY_FORMAT[format] ?? []),
-    ...(maxLength ? AWKWARD_CHARACTERS.map((character) => character.repeat(maxLength)) : []),
+    ...(maxLength ? EDGE_CASE_CHARACTERS.map((character) => character.repeat(maxLength)) : []),
     ...anyOf.flatMap(listBoundaryValues),
   ];
 }
@@ -74,7 +74,7 @@ function listBoundaryValues(schema) {
 export function createInvalidValueArbitrary(schema) {
   const anyValueArbitrary = fc.oneof(
     fc.constantFrom(undefined, null, ...EXTREME_NUMBERS, ...EXTREME_TEXTS),
-    fc.string({ unit: fc.constantFrom(...AWKWARD_CHARACTERS), maxLength: 20, size: 'max' }),
+    fc.string({ unit: fc.constantFrom(...EDGE_CASE_CHARACTERS), maxLength: 20, size: 'max' }),
     fc.string({ unit: 'binary' }),
     fc.jsonValue({ maxDepth: 2 }),
   );

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { buildRegistration, buildVehicle, registerAccount } from '../../support/accountBuilders.js';
-import { createFleet } from '../../support/fleetBuilders.js';
+import {
+  buildRegistration,
+  buildVehicle,
+  registerAccount,
+  requestPasswordReset,
+  saveVehicle,
+} from '../../support/accountBuilders.js';
+import { createFleet, fetchFleet } from '../../support/fleetBuilders.js';
 import {
   AIRPORT,
   buildJobFields,
   createTransfer,
-  fetchResource,
   getSuccessBody,
   PICKUP_AT,
   uploadPhoto,
@@ -34,19 +39,19 @@ function buildCommonValues() {
 
 async function requestResetToken(context) {
   const { email } = await registerAccount(context);
-  await context.sendRequest('POST', '/auth/forgot', { body: { email } });
+  await requestPasswordReset(context, email);
   return { token: /token=(\S+)/.exec(context.gateways.mail.sentMessages.at(-1).text)[1] };
 }
 
 /** Returns `arrangeValidValues(operation)`, which resolves to values with which the operation succeeds once. */
 export async function createValidValueSource(context) {
   const { poster, driver } = await createFleet(context);
-  const { inviteCode } = await fetchResource(context, poster, '/me/fleet');
+  const { inviteCode } = await fetchFleet(context, poster);
 
   async function arrangeJob(status, user) {
     await deleteJobRows(context.database);
     // An earlier request may have changed the vehicle.
-    await context.sendRequest('PUT', '/me/vehicle', { user: driver, body: buildVehicle() });
+    await saveVehicle(context, driver);
     const { job } = await createTransfer(context, status, { poster, driver });
     return { user, pathId: job.id, version: job.version };
   }

@@ -163,13 +163,13 @@ export const resumePaymentCommand = defineConfirmationCommand('confirm an abando
 export const repeatConfirmationCommand = defineConfirmationCommand('confirm a settled payment', { isPending: false });
 
 /** After three failed refunds of a charge, the operator repays the driver another way. */
-function listRetriedRefunds({ refunds }) {
+function listRetryableRefunds({ refunds }) {
   const countRefunds = (intentId) => refunds.filter((refund) => refund.payment_intent === intentId).length;
   return refunds.filter((refund) => refund.status === 'succeeded' && countRefunds(refund.payment_intent) < 3);
 }
 
 export const failRefundCommand = defineCommand('fail a completed refund', {
-  listTargets: listRetriedRefunds,
+  listTargets: listRetryableRefunds,
   async execute(system, { target: refund }) {
     refund.status = 'failed';
     await sendWebhook(system, 'refund.failed', refund);

@@ -8,7 +8,6 @@ import {
   fetchListIds,
   fetchResource,
   getSuccessBody,
-  GOZO,
   PICKUP_AT,
   postJob,
 } from '../../__tests__/support/jobBuilders.js';
@@ -91,50 +90,5 @@ for (const [query, expectedErrors] of INVALID_POOL_QUERIES) {
     const { body } = await context.sendRequest('GET', '/pool', { user: await registerDriver(context), query });
 
     assert.deepEqual(body.fieldErrors, expectedErrors);
-  });
-}
-
-test("filters a driver's jobs by inclusive local dates", async () => {
-  const { job, driver } = await createTransfer(context, 'taken', { pickupAt: '2027-01-31T23:30:00Z' });
-  await createTransfer(context, 'taken', { driver, pickupAt: '2027-02-01T23:30:00Z' });
-
-  const ids = await fetchListIds(context, driver, '/me/jobs', { from: '2027-02-01', to: '2027-02-01' });
-
-  assert.deepEqual(ids, [job.id]);
-});
-
-test("filters a driver's jobs by a list of statuses, in descending order", async () => {
-  const { job: completedJob, driver } = await createTransfer(context, 'completed');
-  const { job: confirmedJob } = await createTransfer(context, 'arriving', {
-    driver,
-    pickupAt: addMinutes(PICKUP_AT, 100),
-  });
-  await createTransfer(context, 'taken', { driver, pickupAt: addMinutes(PICKUP_AT, 200) });
-
-  const ids = await fetchListIds(context, driver, '/me/jobs', { status: 'completed,arriving', order: 'desc' });
-
-  assert.deepEqual(ids, [confirmedJob.id, completedJob.id]);
-});
-
-test('suggests the three earliest return jobs', async () => {
-  const { job, driver } = await createTransfer(context, 'taken');
-  const ids = await postJobs(...[100, 110, 120, 130].map((minutes) => ({ pickupAt: addMinutes(PICKUP_AT, minutes) })));
-
-  assert.deepEqual(await fetchListIds(context, driver, `/jobs/${job.id}/return-jobs`), ids.slice(0, 3));
-});
-
-const UNSUITABLE_RETURN_JOBS = {
-  'is more than 25 km from the drop-off': { pickup: GOZO },
-  'is more than 6 hours after the drop-off': { pickupAt: addMinutes(PICKUP_AT, 380) },
-  'overlaps the assigned job': { pickupAt: addMinutes(PICKUP_AT, 60) },
-  'needs another vehicle class': { vehicleClass: 'sedan' },
-};
-
-for (const [description, overrides] of Object.entries(UNSUITABLE_RETURN_JOBS)) {
-  test(`does not suggest a return job that ${description}`, async () => {
-    const { job, driver } = await createTransfer(context, 'taken');
-    await postJobs({ pickupAt: addMinutes(PICKUP_AT, 120), ...overrides });
-
-    assert.deepEqual(await fetchListIds(context, driver, `/jobs/${job.id}/return-jobs`), []);
   });
 }

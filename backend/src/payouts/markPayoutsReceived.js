@@ -6,7 +6,7 @@ import { listDuePayoutsForUpdate, updatePayouts } from './payoutRepository.js';
  * Records a poster's payment of one row of listAmountsDue, and returns the number of jobs that it funds.
  * `through` excludes the jobs that were completed after that row was invoiced.
  */
-export function markReceived(context, { posterId, currency, amount, through }) {
+export function markPayoutsReceived(context, { posterId, currency, amount, through }) {
   return runTransaction(context, async ({ database, now }) => {
     const payouts = await listDuePayoutsForUpdate(database, { posterId, currency, through });
     if (payouts.length === 0) {

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMinutes } from '@kerbline/domain';
+import { registerAgency } from '../../__tests__/support/accountBuilders.js';
+import {
+  createTransfer,
+  fetchListIds,
+  getSuccessBody,
+  GOZO,
+  PICKUP_AT,
+  postJob,
+} from '../../__tests__/support/jobBuilders.js';
+import { createTestContext } from '../../__tests__/support/testContext.js';
+
+const context = createTestContext();
+
+/** Posts one job for each of `overridesList`, and returns their ids. */
+async function postJobs(...overridesList) {
+  const poster = await registerAgency(context);
+  const responses = await Promise.all(overridesList.map((overrides) => postJob(context, poster, overrides)));
+  return responses.map((response) => getSuccessBody(response).id);
+}
+
+test('suggests the three earliest return jobs', async () => {
+  const { job, driver } = await createTransfer(context, 'taken');
+  const ids = await postJobs(...[100, 110, 120, 130].map((minutes) => ({ pickupAt: addMinutes(PICKUP_AT, minutes) })));
+
+  assert.deepEqual(await fetchListIds(context, driver, `/jobs/${job.id}/return-jobs`), ids.slice(0, 3));
+});
+
+const UNSUITABLE_RETURN_JOBS = {
+  'is more than 25 km from the drop-off': { pickup: GOZO },
+  'is more than 6 hours after the drop-off': { pickupAt: addMinutes(PICKUP_AT, 380) },
+  'overlaps the assigned job': { pickupAt: addMinutes(PICKUP_AT, 60) },
+  'needs another vehicle class': { vehicleClass: 'sedan' },
+};
+
+for (const [description, overrides] of Object.entries(UNSUITABLE_RETURN_JOBS)) {
+  test(`does not suggest a return job that ${description}`, async () => {
+    const { job, driver } = await createTransfer(context, 'taken');
+    await postJobs({ pickupAt: addMinutes(PICKUP_AT, 120), ...overrides });
+
+    assert.deepEqual(await fetchListIds(context, driver, `/jobs/${job.id}/return-jobs`), []);
+  });
+}
