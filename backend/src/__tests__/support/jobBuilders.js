@@ -62,6 +62,13 @@ export function postJob(context, poster, overrides) {
   return context.sendRequest('POST', '/jobs', { user: poster, body: buildJobFields(overrides) });
 }
 
+/** Posts one job for each of `overridesList` as a new agency, and returns their ids. */
+export async function postJobs(context, ...overridesList) {
+  const poster = await registerAgency(context);
+  const responses = await Promise.all(overridesList.map((overrides) => postJob(context, poster, overrides)));
+  return responses.map((response) => getSuccessBody(response).id);
+}
+
 export function editJob(context, poster, job, changes) {
   return context.sendRequest('PATCH', `/jobs/${job.id}`, { user: poster, body: { version: job.version, ...changes } });
 }

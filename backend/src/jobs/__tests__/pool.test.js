@@ -1,33 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
-import { registerAgency, registerDriver } from '../../__tests__/support/accountBuilders.js';
+import { registerDriver } from '../../__tests__/support/accountBuilders.js';
 import {
   AIRPORT,
   createTransfer,
   fetchListIds,
   fetchResource,
-  getSuccessBody,
   PICKUP_AT,
-  postJob,
+  postJobs,
 } from '../../__tests__/support/jobBuilders.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();
-
-/** Posts one job for each of `overridesList`, and returns their ids. */
-async function postJobs(...overridesList) {
-  const poster = await registerAgency(context);
-  const responses = await Promise.all(overridesList.map((overrides) => postJob(context, poster, overrides)));
-  return responses.map((response) => getSuccessBody(response).id);
-}
 
 async function fetchPoolIds(query) {
   return fetchListIds(context, await registerDriver(context), '/pool', query);
 }
 
 test('sorts the pool by pickup time', async () => {
-  const [laterId, earlierId] = await postJobs({ pickupAt: addMinutes(PICKUP_AT, 1) }, {});
+  const [laterId, earlierId] = await postJobs(context, { pickupAt: addMinutes(PICKUP_AT, 1) }, {});
 
   assert.deepEqual(await fetchPoolIds(), [earlierId, laterId]);
 });
@@ -39,7 +31,7 @@ test('omits a taken job from the pool', async () => {
 });
 
 test('omits a job from the pool at its pickup time', async () => {
-  await postJobs({});
+  await postJobs(context, {});
 
   context.clock.setTime(PICKUP_AT);
 
@@ -47,7 +39,7 @@ test('omits a job from the pool at its pickup time', async () => {
 });
 
 test('pages through jobs with the same pickup time without gaps or repeats', async () => {
-  const ids = await postJobs({}, {}, {}, {});
+  const ids = await postJobs(context, {}, {}, {}, {});
   const driver = await registerDriver(context);
 
   const firstPage = await fetchResource(context, driver, '/pool', { limit: 2 });
@@ -61,19 +53,23 @@ test('pages through jobs with the same pickup time without gaps or repeats', asy
 });
 
 test("filters the pool by the date in the job's zone", async () => {
-  const [afterMidnightId] = await postJobs({ pickupAt: '2027-01-12T23:00:00Z' }, { pickupAt: '2027-01-12T22:59:00Z' });
+  const [afterMidnightId] = await postJobs(
+    context,
+    { pickupAt: '2027-01-12T23:00:00Z' },
+    { pickupAt: '2027-01-12T22:59:00Z' },
+  );
 
   assert.deepEqual(await fetchPoolIds({ date: '2027-01-13' }), [afterMidnightId]);
 });
 
 test('filters the pool by the distance to the pickup', async () => {
-  const [nearbyId] = await postJobs({}, { pickup: { lat: AIRPORT.lat, lng: 14.36 } });
+  const [nearbyId] = await postJobs(context, {}, { pickup: { lat: AIRPORT.lat, lng: 14.36 } });
 
   assert.deepEqual(await fetchPoolIds({ ...AIRPORT, maxDistanceKm: 10 }), [nearbyId]);
 });
 
 test('measures the distance across the antimeridian', async () => {
-  const ids = await postJobs({ pickup: { lat: -16.8, lng: -180 } });
+  const ids = await postJobs(context, { pickup: { lat: -16.8, lng: -180 } });
 
   assert.deepEqual(await fetchPoolIds({ lat: -16.8, lng: 179.99, maxDistanceKm: 5 }), ids);
 });

@@ -1,29 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
-import { registerAgency } from '../../__tests__/support/accountBuilders.js';
-import {
-  createTransfer,
-  fetchListIds,
-  getSuccessBody,
-  GOZO,
-  PICKUP_AT,
-  postJob,
-} from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchListIds, GOZO, PICKUP_AT, postJobs } from '../../__tests__/support/jobBuilders.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();
 
-/** Posts one job for each of `overridesList`, and returns their ids. */
-async function postJobs(...overridesList) {
-  const poster = await registerAgency(context);
-  const responses = await Promise.all(overridesList.map((overrides) => postJob(context, poster, overrides)));
-  return responses.map((response) => getSuccessBody(response).id);
-}
-
 test('suggests the three earliest return jobs', async () => {
   const { job, driver } = await createTransfer(context, 'taken');
-  const ids = await postJobs(...[100, 110, 120, 130].map((minutes) => ({ pickupAt: addMinutes(PICKUP_AT, minutes) })));
+  const ids = await postJobs(
+    context,
+    ...[100, 110, 120, 130].map((minutes) => ({ pickupAt: addMinutes(PICKUP_AT, minutes) })),
+  );
 
   assert.deepEqual(await fetchListIds(context, driver, `/jobs/${job.id}/return-jobs`), ids.slice(0, 3));
 });
@@ -38,7 +26,7 @@ const UNSUITABLE_RETURN_JOBS = {
 for (const [description, overrides] of Object.entries(UNSUITABLE_RETURN_JOBS)) {
   test(`does not suggest a return job that ${description}`, async () => {
     const { job, driver } = await createTransfer(context, 'taken');
-    await postJobs({ pickupAt: addMinutes(PICKUP_AT, 120), ...overrides });
+    await postJobs(context, { pickupAt: addMinutes(PICKUP_AT, 120), ...overrides });
 
     assert.deepEqual(await fetchListIds(context, driver, `/jobs/${job.id}/return-jobs`), []);
   });
