@@ -7,14 +7,8 @@ import { createValhallaRoutingGateway } from '../gateways/valhallaRoutingGateway
 import { createWhatsappMessageGateway } from '../gateways/whatsappMessageGateway.js';
 import { RECOVERY_WAIT_OPTIONS } from './faults/settings.js';
 import { registerAccount, requestPasswordReset, updateProfile } from './support/accountBuilders.js';
-import {
-  confirmPayment,
-  createTransfer,
-  fetchJob,
-  getTimeBeforePickup,
-  payFee,
-  sendEvent,
-} from './support/jobBuilders.js';
+import { getTimeBeforePickup } from './support/jobBuilders.js';
+import { confirmPayment, createTransfer, fetchJob, payFee, sendEvent } from './support/jobRequests.js';
 import { startHttpStub } from './support/loopbackServers.js';
 import { createStubbedFeeGateway } from './support/stripeClient.js';
 import { startStripeStub } from './support/stripeStub.js';

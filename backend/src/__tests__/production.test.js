@@ -13,7 +13,7 @@ import {
   editJob,
   getSuccessBody,
   sendEvent,
-} from './support/jobBuilders.js';
+} from './support/jobRequests.js';
 import { startHttpStub, startSmtpServer } from './support/loopbackServers.js';
 import { IBAN, savePayoutAccount } from './support/payoutBuilders.js';
 import { buildEnvironment, observeProcess, startProcess, startServerProcess } from './support/serverProcess.js';

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { RECOVERY_WAIT_OPTIONS } from './faults/settings.js';
 import { registerAccount, registerDriver, signIn } from './support/accountBuilders.js';
 import { connectToHub } from './support/hubClient.js';
-import { createTransfer, sendEvent } from './support/jobBuilders.js';
+import { createTransfer, sendEvent } from './support/jobRequests.js';
 import { REDIS_SUITE_OPTIONS, startRedisInstances } from './support/redisInstances.js';
 import { assertError, createTestContext } from './support/testContext.js';
 

@@ -12,7 +12,8 @@ import { createValidValueSource } from './faults/fuzzing/validValues.js';
 import { FAULT_SEED, FUZZ_RUN_COUNT, RAISED_REQUEST_LIMITS } from './faults/settings.js';
 import { registerDriver } from './support/accountBuilders.js';
 import { connectToHub, openHubSocket } from './support/hubClient.js';
-import { buildImage, createTransfer, fetchResource } from './support/jobBuilders.js';
+import { buildImage } from './support/jobBuilders.js';
+import { createTransfer, fetchResource } from './support/jobRequests.js';
 import { createTestContext } from './support/testContext.js';
 
 const PROPERTY_OPTIONS = { seed: FAULT_SEED, numRuns: FUZZ_RUN_COUNT, unbiased: true };

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { registerAccount, registerDriver, signOut } from './support/accountBuilders.js';
 import { connectToHub } from './support/hubClient.js';
-import { createTransfer, getTimeBeforePickup } from './support/jobBuilders.js';
+import { getTimeBeforePickup } from './support/jobBuilders.js';
+import { createTransfer } from './support/jobRequests.js';
 import { REDIS_SUITE_OPTIONS, startRedisInstances } from './support/redisInstances.js';
 import { createTestContext } from './support/testContext.js';
 

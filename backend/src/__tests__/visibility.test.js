@@ -10,7 +10,7 @@ import {
   getSuccessBody,
   reportStage,
   sendEvent,
-} from './support/jobBuilders.js';
+} from './support/jobRequests.js';
 import { connectToHub } from './support/hubClient.js';
 import { createReassignedJob } from './support/reassignedJob.js';
 import { assertError, createTestContext } from './support/testContext.js';

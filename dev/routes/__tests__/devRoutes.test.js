@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { beforeEach, test } from 'node:test';
 import { updateProfile } from '@kerbline/backend/src/__tests__/support/accountBuilders.js';
-import {
-  confirmPayment,
-  createPayment,
-  createTransfer,
-  getTimeBeforePickup,
-} from '@kerbline/backend/src/__tests__/support/jobBuilders.js';
+import { getTimeBeforePickup } from '@kerbline/backend/src/__tests__/support/jobBuilders.js';
+import { confirmPayment, createPayment, createTransfer } from '@kerbline/backend/src/__tests__/support/jobRequests.js';
 import { startProcess } from '@kerbline/backend/src/__tests__/support/serverProcess.js';
 import { assertError, createTestContext, listRows } from '@kerbline/backend/src/__tests__/support/testContext.js';
 import { registerDevRoutes } from '../devRoutes.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir, rm } from 'node:fs/promises';
 import { after, before, describe, mock, test } from 'node:test';
 import { signIn } from '@kerbline/backend/src/__tests__/support/accountBuilders.js';
-import { fetchResource, sendEvent } from '@kerbline/backend/src/__tests__/support/jobBuilders.js';
+import { fetchResource, sendEvent } from '@kerbline/backend/src/__tests__/support/jobRequests.js';
 import {
   createTemporaryDirectory,
   listRows,

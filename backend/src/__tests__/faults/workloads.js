@@ -4,17 +4,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from '@kerbline/domain';
 import { ACCEPTED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../../../../dev/fakes/gateways/fakeFeeGateway.js';
+import { getTimeBeforePickup, PICKUP_AT } from '../support/jobBuilders.js';
 import {
   confirmPayment,
   createPayment,
   createTransfer,
   getSuccessBody,
-  getTimeBeforePickup,
   payFee,
-  PICKUP_AT,
   sendEvent,
   uploadPhoto,
-} from '../support/jobBuilders.js';
+} from '../support/jobRequests.js';
 
 /** Unlike Promise.all, it leaves no request running when it rejects. */
 async function waitForAll(promises) {

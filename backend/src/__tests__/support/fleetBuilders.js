@@ -1,5 +1,5 @@
 import { registerAgency, registerDriver } from './accountBuilders.js';
-import { createTransfer, fetchResource } from './jobBuilders.js';
+import { createTransfer, fetchResource } from './jobRequests.js';
 
 export function fetchFleet(context, agency) {
   return fetchResource(context, agency, '/me/fleet');

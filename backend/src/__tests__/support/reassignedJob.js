@@ -7,7 +7,7 @@ import {
   sendEvent,
   sendLocation,
   uploadPhoto,
-} from './jobBuilders.js';
+} from './jobRequests.js';
 
 /** Returns a job that one driver released and another has picked up, with one user for each relation to it. */
 export async function createReassignedJob(context) {

@@ -11,7 +11,8 @@ import { DISCONNECT_COUNT, RAISED_REQUEST_LIMITS, RECOVERY_WAIT_OPTIONS } from '
 import { trackRequests } from '../../__tests__/faults/systemState.js';
 import { WORKLOADS } from '../../__tests__/faults/workloads.js';
 import { registerAccount } from '../../__tests__/support/accountBuilders.js';
-import { createTransfer, fetchJob, getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
+import { getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchJob } from '../../__tests__/support/jobRequests.js';
 import { createStubbedFeeGateway } from '../../__tests__/support/stripeClient.js';
 import { startStripeStub } from '../../__tests__/support/stripeStub.js';
 import { startTcpProxy } from '../../__tests__/support/tcpProxy.js';

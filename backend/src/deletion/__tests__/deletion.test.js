@@ -9,18 +9,18 @@ import {
   updateProfile,
 } from '../../__tests__/support/accountBuilders.js';
 import { createFleet } from '../../__tests__/support/fleetBuilders.js';
+import { getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
 import {
   createPayment,
   createTransfer,
   fetchJob,
   fetchResource,
-  getTimeBeforePickup,
   postJob,
   reportStage,
   sendEvent,
   sendLocation,
   uploadPhoto,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { savePayoutAccount, settleAllPayouts } from '../../__tests__/support/payoutBuilders.js';
 import { assertError, createTestContext, listRows, START_TIME } from '../../__tests__/support/testContext.js';
 

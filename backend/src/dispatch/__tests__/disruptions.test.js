@@ -2,15 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addMinutes, isUrgent } from '@kerbline/domain';
+import { getTimeBeforePickup, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
 import {
   createTransfer,
   fetchJob,
   fetchNotifications,
-  getTimeBeforePickup,
-  PICKUP_AT,
   reportStage,
   sendEvent,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
-import { createTransfer, fetchJob, PORTOMASO, reportStage, sendLocation } from '../../__tests__/support/jobBuilders.js';
+import { PORTOMASO } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchJob, reportStage, sendLocation } from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

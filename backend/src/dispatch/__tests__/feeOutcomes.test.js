@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes, MINUTES_PER_DAY } from '@kerbline/domain';
+import { getTimeBeforePickup, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
 import {
   createTransfer,
   editJob,
   fetchJob,
   getSuccessBody,
-  getTimeBeforePickup,
-  PICKUP_AT,
   reportStage,
   sendEvent,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { createTestContext, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

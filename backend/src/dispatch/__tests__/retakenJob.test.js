@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
 import {
   createTransfer,
   fetchJob,
   fetchResource,
   getSuccessBody,
-  getTimeBeforePickup,
   sendEvent,
   takeJob,
   uploadPhoto,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -8,7 +8,7 @@ import {
   payFee,
   sendEvent,
   takeJob,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import {
   assertError,
   createTestContext,

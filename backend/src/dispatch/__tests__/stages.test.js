@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addMinutes, MINUTES_PER_DAY } from '@kerbline/domain';
+import { AIRPORT } from '../../__tests__/support/jobBuilders.js';
 import {
-  AIRPORT,
   createTransfer,
   fetchJob,
   fetchNotifications,
   reportStage,
   sendEvent,
   uploadPhoto,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -2,14 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
 import { requestDeletion } from '../../__tests__/support/accountBuilders.js';
-import {
-  createPayment,
-  createTransfer,
-  fetchJob,
-  payFee,
-  PICKUP_AT,
-  sendEvent,
-} from '../../__tests__/support/jobBuilders.js';
+import { PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { createPayment, createTransfer, fetchJob, payFee, sendEvent } from '../../__tests__/support/jobRequests.js';
 import { createStubbedFeeGateway, sendWebhook } from '../../__tests__/support/stripeClient.js';
 import { buildWebhookRequest, startStripeStub } from '../../__tests__/support/stripeStub.js';
 import { assertError, createTestContext, START_TIME, startExtraInstance } from '../../__tests__/support/testContext.js';

@@ -8,18 +8,17 @@ import {
   registerDriver,
   requestDeletion,
 } from '../../__tests__/support/accountBuilders.js';
+import { getTimeBeforePickup, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
 import {
   confirmPayment,
   createPayment,
   createTransfer,
   editJob,
   fetchJob,
-  getTimeBeforePickup,
   payFee,
-  PICKUP_AT,
   sendEvent,
   takeJob,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext, listRows } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

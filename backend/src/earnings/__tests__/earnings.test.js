@@ -9,7 +9,7 @@ import {
   payFee,
   sendEvent,
   takeJob,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

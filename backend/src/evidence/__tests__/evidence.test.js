@@ -4,7 +4,8 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { AIRPORT, buildImage, createTransfer, fetchJob, uploadPhoto } from '../../__tests__/support/jobBuilders.js';
+import { AIRPORT, buildImage } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchJob, uploadPhoto } from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
 import { RECOVERY_WAIT_OPTIONS } from '../../__tests__/faults/settings.js';
-import { createTransfer } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const PARTIAL_BODY = '--b\r\nContent-Disposition: form-data; name="photo"; filename="photo.jpg"\r\n\r\nfirst bytes';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { createTransfer, uploadPhoto } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, uploadPhoto } from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext, listRows } from '../../__tests__/support/testContext.js';
 import { ServiceUnavailableError } from '../../http/errors.js';
 

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
 import { registerAgency, registerDriver } from '../../__tests__/support/accountBuilders.js';
 import { createFleet, fetchFleet, joinFleet } from '../../__tests__/support/fleetBuilders.js';
-import { createTransfer, fetchResource, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchResource } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

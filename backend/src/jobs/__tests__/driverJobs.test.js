@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
-import { createTransfer, fetchListIds, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchListIds } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

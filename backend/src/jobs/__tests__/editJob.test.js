@@ -1,13 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
-import {
-  createTransfer,
-  editJob,
-  fetchListIds,
-  fetchNotifications,
-  PICKUP_AT,
-} from '../../__tests__/support/jobBuilders.js';
+import { PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, editJob, fetchListIds, fetchNotifications } from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

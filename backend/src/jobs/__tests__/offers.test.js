@@ -9,7 +9,7 @@ import {
   fetchListIds,
   fetchNotifications,
   takeJob,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -2,14 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
 import { registerDriver } from '../../__tests__/support/accountBuilders.js';
-import {
-  AIRPORT,
-  createTransfer,
-  fetchListIds,
-  fetchResource,
-  PICKUP_AT,
-  postJobs,
-} from '../../__tests__/support/jobBuilders.js';
+import { AIRPORT, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchListIds, fetchResource, postJobs } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

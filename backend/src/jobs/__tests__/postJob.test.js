@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addMinutes, MINUTES_PER_DAY } from '@kerbline/domain';
 import { registerAgency, registerDriver } from '../../__tests__/support/accountBuilders.js';
-import { createTransfer, postJob } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, postJob } from '../../__tests__/support/jobRequests.js';
 import { assertError, createTestContext, listRows, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -2,17 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
 import { saveVehicle } from '../../__tests__/support/accountBuilders.js';
+import { getTimeBeforePickup, GOZO, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
 import {
   createTransfer,
   editJob,
   fetchJob,
   fetchListIds,
   fetchResource,
-  getTimeBeforePickup,
-  GOZO,
-  PICKUP_AT,
   reportStage,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const LIST_URL = '/me/posted-jobs';

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
-import { createTransfer, fetchListIds, GOZO, PICKUP_AT, postJobs } from '../../__tests__/support/jobBuilders.js';
+import { GOZO, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchListIds, postJobs } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MS_PER_SECOND } from '@kerbline/domain';
-import { createTransfer, fetchJob, getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
+import { getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchJob } from '../../__tests__/support/jobRequests.js';
 import { startTcpProxy } from '../../__tests__/support/tcpProxy.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 import { connectDatabase } from '../../database/connection.js';

@@ -3,13 +3,8 @@ import { test } from 'node:test';
 import { addMinutes } from '@kerbline/domain';
 import { updateProfile } from '../../__tests__/support/accountBuilders.js';
 import { createOffer } from '../../__tests__/support/fleetBuilders.js';
-import {
-  createTransfer,
-  editJob,
-  getTimeBeforePickup,
-  PICKUP_AT,
-  reportStage,
-} from '../../__tests__/support/jobBuilders.js';
+import { getTimeBeforePickup, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, editJob, reportStage } from '../../__tests__/support/jobRequests.js';
 import { createTestContext, rejectNextCall, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

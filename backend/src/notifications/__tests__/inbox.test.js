@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { updateProfile } from '../../__tests__/support/accountBuilders.js';
-import {
-  createTransfer,
-  fetchNotifications,
-  fetchResource,
-  getTimeBeforePickup,
-} from '../../__tests__/support/jobBuilders.js';
+import { getTimeBeforePickup } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchNotifications, fetchResource } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

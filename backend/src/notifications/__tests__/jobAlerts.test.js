@@ -2,12 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { registerDriver, updateProfile } from '../../__tests__/support/accountBuilders.js';
 import { createOffer } from '../../__tests__/support/fleetBuilders.js';
-import {
-  createTransfer,
-  fetchNotifications,
-  getTimeBeforePickup,
-  PORTOMASO,
-} from '../../__tests__/support/jobBuilders.js';
+import { getTimeBeforePickup, PORTOMASO } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchNotifications } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTransfer } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer } from '../../__tests__/support/jobRequests.js';
 import { buildReceiptArguments } from '../../__tests__/support/payoutBuilders.js';
 import { createTestContext, START_TIME } from '../../__tests__/support/testContext.js';
 import { runPayoutsCommand } from '../runPayoutsCommand.js';

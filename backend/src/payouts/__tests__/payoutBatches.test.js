@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
-import { createTransfer, fetchResource } from '../../__tests__/support/jobBuilders.js';
+import { createTransfer, fetchResource } from '../../__tests__/support/jobRequests.js';
 import {
   exportBatch,
   IBAN,

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { registerAgency } from '../../__tests__/support/accountBuilders.js';
-import { fetchResource, PORTOMASO, postJob } from '../../__tests__/support/jobBuilders.js';
+import { PORTOMASO } from '../../__tests__/support/jobBuilders.js';
+import { fetchResource, postJob } from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 
 const PRIVATE_ADDRESS = 'Villa Zefira, Sliema';

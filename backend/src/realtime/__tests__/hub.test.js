@@ -13,7 +13,7 @@ import {
   sendLocation,
   takeJob,
   uploadPhoto,
-} from '../../__tests__/support/jobBuilders.js';
+} from '../../__tests__/support/jobRequests.js';
 import { createTestContext } from '../../__tests__/support/testContext.js';
 import { runTransaction } from '../../database/transaction.js';
 import { BusTopic, publishAfterCommit } from '../eventBus.js';

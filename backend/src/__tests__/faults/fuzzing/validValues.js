@@ -7,14 +7,8 @@ import {
   saveVehicle,
 } from '../../support/accountBuilders.js';
 import { createFleet, fetchFleet } from '../../support/fleetBuilders.js';
-import {
-  AIRPORT,
-  buildJobFields,
-  createTransfer,
-  getSuccessBody,
-  PICKUP_AT,
-  uploadPhoto,
-} from '../../support/jobBuilders.js';
+import { AIRPORT, buildJobFields, PICKUP_AT } from '../../support/jobBuilders.js';
+import { createTransfer, getSuccessBody, uploadPhoto } from '../../support/jobRequests.js';
 import { IBAN } from '../../support/payoutBuilders.js';
 import { listRows, START_TIME } from '../../support/testContext.js';
 import { deleteJobRows } from '../systemState.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { addMinutes, isEvidenceRequired, ReasonCode } from '@kerbline/domain';
 import * as fc from 'fast-check';
-import { sendEvent, uploadPhoto } from '../../support/jobBuilders.js';
+import { sendEvent, uploadPhoto } from '../../support/jobRequests.js';
 import { getExpectedFeeOutcome, getNextStatus, hasTransition, isAssigned, isEventAllowed } from '../referenceRules.js';
 import { defineCommand, findById, isSuccess } from './defineCommand.js';
 

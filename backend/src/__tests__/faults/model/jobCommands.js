@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { addMinutes, subtractMinutes } from '@kerbline/domain';
 import * as fc from 'fast-check';
-import { editJob, postJob } from '../../support/jobBuilders.js';
+import { editJob, postJob } from '../../support/jobRequests.js';
 import { hasTransition, isAssigned, isEventAllowed } from '../referenceRules.js';
 import { defineCommand, findById, isSuccess } from './defineCommand.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 import { ACCEPTED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../../../../../dev/fakes/gateways/fakeFeeGateway.js';
-import { confirmPayment, createPayment, sendEvent } from '../../support/jobBuilders.js';
+import { confirmPayment, createPayment, sendEvent } from '../../support/jobRequests.js';
 import { sendWebhook } from '../../support/stripeClient.js';
 import { hasOverlap, isTakeAllowed } from '../referenceRules.js';
 import { defineCommand, driverIndexArbitrary, findById, isSuccess } from './defineCommand.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { addMinutes, subtractMinutes } from '@kerbline/domain';
-import { sendEvent } from '../../support/jobBuilders.js';
+import { sendEvent } from '../../support/jobRequests.js';
 import { getExpectedFeeOutcome, hasTransition } from '../referenceRules.js';
 import { defineCommand, findById, isSuccess } from './defineCommand.js';
 
