@@ -30,7 +30,6 @@ export function createPhoneSettings({ network, location, camera, localNotificati
   }
 
   function setPermission(name, status) {
-    saveSettings({ permissions: { ...settings.permissions, [name]: status } });
     adaptersByPermission[name].setPermission(status);
     // On a phone the user returns from the system settings, which the app sees as a change to the foreground.
     document.dispatchEvent(new Event('visibilitychange'));
@@ -48,7 +47,10 @@ export function createPhoneSettings({ network, location, camera, localNotificati
 
   setOffline(settings.isOffline);
   setFontScale(settings.fontScale);
-  Object.entries(settings.permissions).forEach(([name, status]) => setPermission(name, status));
+  for (const [name, adapter] of Object.entries(adaptersByPermission)) {
+    adapter.setPermission(settings.permissions[name]);
+    adapter.watchPermission((status) => saveSettings({ permissions: { ...settings.permissions, [name]: status } }));
+  }
   if (settings.position) {
     setPosition(settings.position);
   }

@@ -2,9 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMinutes, MINUTES_PER_DAY } from '@kerbline/domain';
-import { createPhone } from '../support/phone.js';
 import { PREVIEW_START_TIME } from '../support/preview.js';
-import { preview } from '../support/sharedPreview.js';
+import { openPhone, preview } from '../support/sharedPreview.js';
 import { waitUntilIdle } from '../support/waitUntilIdle.js';
 
 /** Runs in the page. No timer can fire between the two taps, so the result does not depend on the machine's speed. */
@@ -20,10 +19,8 @@ test('a double tap on "Take job" opens the fee sheet without confirming it', asy
   await backend.setClock(PREVIEW_START_TIME);
   const agency = await backend.registerAgency();
   const job = await backend.postJob(agency, { pickupAt: addMinutes(PREVIEW_START_TIME, MINUTES_PER_DAY), fee: 0 });
-  const page = await preview.openPage();
-  testContext.after(() => page.close());
-  await page.getByRole('button', { name: 'Sign in' }).waitFor();
-  await createPhone(page, backend.apiUrl).openJob(await backend.registerDriver(), job);
+  const { page, openJob } = await openPhone(testContext);
+  await openJob(await backend.registerDriver(), job);
 
   await page.getByRole('button', { name: /^Take job/ }).evaluate(doubleTap);
 

@@ -16,6 +16,32 @@ export const ACTIVE_JOB_SCENARIOS = {
     await captureState('active-confirmed', 'This shares your location');
   },
 
+  'active-deadline-missed': async ({ phone, backend, captureState }) => {
+    const { job, driver } = await arrangeJob(backend, { stage: 'taken', leadMinutes: 70 });
+    await phone.openJob(driver, job);
+    await phone.waitForText('sec left');
+    await phone.setOffline(true);
+    await phone.page.clock.fastForward('11:00');
+    await captureState('active-deadline-missed', 'the deadline has passed');
+  },
+
+  'active-fee-risk': async ({ phone, backend, captureState }) => {
+    const { job, driver } = await arrangeJob(backend, { stage: 'taken', leadMinutes: 3170 });
+    await phone.openJob(driver, job);
+    await phone.pressButtons('Report problem/cancel');
+    await phone.selectOption('I need to cancel');
+    await phone.scrollToText('This applies until');
+    await captureState('release-refunded', 'This applies until');
+    await phone.selectOption('Vehicle problem');
+    await phone.scrollToText('instead to get it back');
+    await captureState('problem-report-fee-risk', 'instead to get it back');
+    await phone.pressButtons('Take photo', 'Shutter', 'Use photo', 'Send report');
+    await captureState('active-vehicle-problem', 'has your report');
+    await phone.setOffline(true);
+    await phone.pressButtons('Resume job');
+    await captureState('active-resumption-unsent', 'doesn’t know you’ve resumed');
+  },
+
   'active-changes': async ({ phone, backend, captureState }) => {
     const { job, agency, driver } = await arrangeJob(backend, { stage: 'taken', leadMinutes: 3170 });
     await phone.openJob(driver, job);

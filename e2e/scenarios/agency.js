@@ -59,5 +59,7 @@ export const AGENCY_SCENARIOS = {
     await captureState('fleet', 'Your drivers');
     await phone.pressButtons(/Nadia Grech/);
     await captureState('fleet-remove-driver', 'Remove from fleet');
+    await phone.pressButtons('Keep in fleet', 'Copy');
+    await captureState('fleet-code-copied', 'Invite code copied');
   },
 };

@@ -1,3 +1,5 @@
+import { arrangeJob } from './support/arrangeJob.js';
+
 export const POOL_SCENARIOS = {
   pool: async ({ phone, demoDriver, captureState }) => {
     await phone.startApp(demoDriver);
@@ -11,6 +13,19 @@ export const POOL_SCENARIOS = {
     await phone.failRequests(/^\/pool/);
     await phone.setOffline(false);
     await captureState('pool-refresh-failed', 'Couldn’t refresh');
+  },
+
+  'pool-own-jobs': async ({ phone, backend, captureState }) => {
+    const { agency, driver } = await arrangeJob(backend, { stage: 'picked_up', leadMinutes: -10 });
+    await backend.takeJob(driver, await backend.postJob(agency, { pickupAt: '2027-01-12T13:30:00.000Z' }));
+    await phone.startApp(driver);
+    await captureState('pool-current-and-unconfirmed', 'Your current job');
+  },
+
+  'pool-offer': async ({ phone, demoDriver, captureState }) => {
+    await phone.startApp(demoDriver);
+    await phone.pressButtons(/Offered to you/);
+    await captureState('job-offered', 'Decline offer');
   },
 
   'pool-date-filter': async ({ phone, demoDriver, captureState }) => {

@@ -9,6 +9,20 @@ export const TRANSFER_SCENARIOS = {
     await captureState('transfer-edit', 'Save changes');
     await phone.pressButtons('Back', /Cancel job/, 'Yes, cancel it');
     await captureState('transfer-cancelled', 'The job is cancelled');
+    await phone.openJob(agency, job);
+    await phone.pressButtons('Duplicate');
+    await captureState('transfer-duplicate', 'Everything but the date is copied');
+    await phone.openJob(agency, job);
+    await phone.pressButtons(/Post return trip/);
+    await captureState('transfer-return-trip', 'The addresses are swapped');
+  },
+
+  'transfer-edit-conflict': async ({ phone, backend, captureState }) => {
+    const { job, agency, driver } = await arrangeJob(backend);
+    await phone.openJob(agency, job);
+    await phone.pressButtons('Edit job', 'More bags');
+    await backend.takeJob(driver, job);
+    await captureState('transfer-edit-conflict', 'took this job while you were editing');
   },
 
   'transfer-overdue': async ({ phone, backend, captureState }) => {

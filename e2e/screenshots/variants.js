@@ -1,7 +1,6 @@
-import { getSafeAreaInsets, REFERENCE_VIEWPORT } from '../support/browser.js';
+import { getSafeAreaInsets, REFERENCE_VIEWPORT, SMALL_VIEWPORT } from '../support/browser.js';
 import { waitUntilIdle } from '../support/waitUntilIdle.js';
 
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LIGHT_VARIANT = { colorScheme: 'light', viewport: REFERENCE_VIEWPORT, language: 'device', fontScale: 1 };
 
 /** The phones on which each state is captured. Scenarios are written for `light`. */

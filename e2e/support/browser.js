@@ -4,6 +4,7 @@ import { chromium } from 'playwright-core';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 export const REFERENCE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 

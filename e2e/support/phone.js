@@ -62,6 +62,7 @@ export function createPhone(page, apiUrl) {
     selectTab: (name) => clickControl(page, 'tab', name),
     selectOption: (name) => clickControl(page, 'radio', name),
     closeSheet: () => page.keyboard.press('Escape'),
+    findText,
     waitForText,
     scrollToText,
     resetSettings,

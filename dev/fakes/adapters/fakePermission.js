@@ -1,18 +1,19 @@
+import { createStore } from '@kerbline/frontend/src/services/createStore';
 import { PermissionStatus } from '@kerbline/frontend/src/services/permissionStatus';
 
 /** A permission that starts granted. A request grants an undetermined one, and leaves a denied one denied. */
 export function createFakePermission() {
-  let status = PermissionStatus.GRANTED;
+  const statusStore = createStore(PermissionStatus.GRANTED);
+
   return {
-    getPermission: async () => status,
+    getPermission: async () => statusStore.getValue(),
     async requestPermission() {
-      if (status === PermissionStatus.UNDETERMINED) {
-        status = PermissionStatus.GRANTED;
+      if (statusStore.getValue() === PermissionStatus.UNDETERMINED) {
+        statusStore.setValue(PermissionStatus.GRANTED);
       }
-      return status;
+      return statusStore.getValue();
     },
-    setPermission(nextStatus) {
-      status = nextStatus;
-    },
+    setPermission: statusStore.setValue,
+    watchPermission: statusStore.subscribe,
   };
 }

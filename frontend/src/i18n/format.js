@@ -37,6 +37,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the non-empty `sentences` with a space. */
+export function joinSentences(...sentences) {
+  return sentences.filter(Boolean).join(' ');
+}
+
 /** The style `textTransform` ignores the app's language, in which "i" may become "İ". */
 export function formatUpperCase(text) {
   return text.toLocaleUpperCase(i18n.language);

@@ -44,7 +44,7 @@ function DeletionConsequences({ query: { data: status, error, refetch } }) {
   );
 }
 
-export function DeletionSheet({ onClose }) {
+export function DeletionSheet({ onRequested, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const storeProfileFields = useStoreProfileFields();
@@ -70,7 +70,7 @@ export function DeletionSheet({ onClose }) {
       confirmLabel={needsPayoutAccount ? t('deletion.confirmWithoutPayout') : t('deletion.confirm')}
       isBusy={mutation.isPending}
       isDisabled={!statusQuery.isSuccess}
-      onConfirm={() => mutation.mutate(undefined, { onSuccess: onClose })}
+      onConfirm={() => mutation.mutate(undefined, { onSuccess: onRequested })}
       onClose={onClose}
     >
       {needsPayoutAccount && (

@@ -1,6 +1,6 @@
 import { Role } from '@kerbline/domain';
 import Constants from 'expo-constants';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NotificationBell } from '../../components/NotificationBell';
@@ -29,10 +29,16 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const query = useProfileQuery();
+  const scrollRef = useRef(null);
   const [openSheet, setOpenSheet] = useState(null);
   const user = query.data;
   const isDriver = user.role === Role.DRIVER;
   const closeSheet = () => setOpenSheet(null);
+
+  function showDeletionNotice() {
+    closeSheet();
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <ScrollScreen
@@ -41,6 +47,7 @@ export function ProfileScreen({ navigation }) {
           <NotificationBell />
         </NavigationHeader>
       }
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
     >
       <ConnectivityBanner query={query} />
@@ -90,7 +97,7 @@ export function ProfileScreen({ navigation }) {
         {joinDetails(user.email, `Kerbline ${Constants.expoConfig?.version ?? ''}`)}
       </Typography>
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
-      {openSheet === 'deletion' && <DeletionSheet onClose={closeSheet} />}
+      {openSheet === 'deletion' && <DeletionSheet onRequested={showDeletionNotice} onClose={closeSheet} />}
     </ScrollScreen>
   );
 }

@@ -16,7 +16,7 @@ const TEXT_PAIRS = [
     ['text', 'textSecondary'],
     ['controlTrack', 'surfaceSelected', 'primaryFill', 'warningFill', 'mapLand'],
   ),
-  ...combineTokens(['onPrimary'], ['primary', 'danger']),
+  ...combineTokens(['onPrimary'], ['primary', 'danger', 'successText']),
   ...combineTokens(['onGradient', 'onGradientSecondary'], ['gradientStart', 'gradientEnd']),
   ...Object.values(TONES).map(({ text, fill }) => [text, fill]),
 ];

@@ -10,6 +10,7 @@ import { ConfirmationCard } from './ConfirmationCard';
 import { EnRouteLayout } from './EnRouteLayout';
 import { JobNotices } from './notices/JobNotices';
 import { PermissionNotices } from './notices/PermissionNotices';
+import { UnsentStageNotice } from './notices/UnsentStageNotice';
 import { OnBoardCards } from './OnBoardCards';
 import { ReturnJobList } from './ReturnJobList';
 import { StageFooter } from './StageFooter';
@@ -47,6 +48,7 @@ function OverviewLayout({ job, query, footer }) {
       scrollRef={scrollRef}
       onRefresh={query.refetch}
     >
+      <UnsentStageNotice job={job} />
       <JobNotices job={job} query={query} />
       <ConfirmationCard job={job} />
       <PermissionNotices job={job} />

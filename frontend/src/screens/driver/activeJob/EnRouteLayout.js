@@ -10,6 +10,7 @@ import { splitAddress } from '../../../i18n/formatJob';
 import { createThemedStyles, FLOATING_SHADOW, RADIUS, SPACING } from '../../../theme';
 import { JobNotices } from './notices/JobNotices';
 import { PermissionNotices } from './notices/PermissionNotices';
+import { UnsentStageNotice } from './notices/UnsentStageNotice';
 import { PassengerRow } from './PassengerRow';
 import { ReturnJobList } from './ReturnJobList';
 import { ArrivalRow } from './route/ArrivalRow';
@@ -82,6 +83,7 @@ export function EnRouteLayout({ job, query, stageRecorder, footer }) {
       >
         <ScrollView contentContainerStyle={styles.content}>
           <StageIndicator job={job} />
+          <UnsentStageNotice job={job} />
           <ArrivalRow job={job} progress={progress} />
           <JobNotices job={job} query={query} />
           <PermissionNotices job={job} />

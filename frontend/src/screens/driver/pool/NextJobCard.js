@@ -19,7 +19,7 @@ function OwnJobCard({ job, label, now }) {
       <Gradient isCard style={styles.card}>
         <Row justify="space-between" isWrapping>
           <Typography variant="sectionLabel" color="onGradientSecondary">
-            {isToday ? label : joinDetails(t('pool.next'), formatDay(job.pickupAt, job.tz, now))}
+            {isToday || isUnderway(job) ? label : joinDetails(t('pool.next'), formatDay(job.pickupAt, job.tz, now))}
           </Typography>
           <ThemeOverride value="light">
             {isAwaitingConfirmation(job) ? (

@@ -4,13 +4,12 @@ import { Banner, ConnectivityBanner } from '../../../../components/ui';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useUnsentItemCount } from '../../../../hooks/useOfflineQueue';
 import { useServerNow } from '../../../../hooks/useServerNow';
-import { formatTime, joinDetails } from '../../../../i18n/format';
+import { formatTime, joinDetails, joinSentences } from '../../../../i18n/format';
 import { formatPosterName } from '../../../../i18n/formatJob';
 import { findQueuedEvent } from '../../../../offline/applyQueuedEvents';
 import { describeFeeRisk } from '../../reportProblem/describeFeeRisk';
 import { QueueStatusBanner } from '../QueueStatusBanner';
 import { ChangeNotices } from './ChangeNotices';
-import { UnsentStageNotice } from './UnsentStageNotice';
 
 function ConnectionNotice({ job, query }) {
   const { t } = useTranslation();
@@ -33,17 +32,17 @@ function ProblemNotice({ job }) {
   const now = useServerNow();
   const poster = formatPosterName(job);
   const isUnsent = Boolean(findQueuedEvent(job, JobEventType.PROBLEM));
-  const sentences = [
+  const message = joinSentences(
     isUnsent ? t('jobNotices.problemUnsent', { poster }) : t('jobNotices.problem', { poster }),
     describeFeeRisk(job, job.problemReasonCode, now),
-  ];
+  );
   const reason = job.problemReasonCode !== ReasonCode.OTHER && t(`job.reasons.${job.problemReasonCode}`);
   return (
     <Banner
       tone="danger"
       icon="warning-outline"
       title={isUnsent ? t('jobNotices.problemUnsentTitle') : joinDetails(t('jobNotices.problemTitle'), reason)}
-      message={sentences.filter(Boolean).join(' ')}
+      message={message}
     />
   );
 }
@@ -66,13 +65,12 @@ function AtRiskNotice({ job }) {
   );
 }
 
-/** Everything about an active job that the driver must read first. */
+/** The banners about an active job's connection, problem, queued items, lateness and changes. */
 export function JobNotices({ job, query }) {
   const hasProblem = job.status === JobStatus.PROBLEM;
   const isOnline = useIsOnline();
   return (
     <>
-      <UnsentStageNotice job={job} />
       <ConnectionNotice job={job} query={query} />
       {hasProblem && <ProblemNotice job={job} />}
       <QueueStatusBanner jobId={job.id} isPendingHidden={!(hasProblem && isOnline)} />

@@ -10,3 +10,10 @@ test("shows the following job's deadline while another job is underway", async (
 
   expect(await screen.findByRole('button', { name: /NOT CONFIRMED.*Confirm by 13:30/ })).toBeOnTheScreen();
 });
+
+test('calls a job current while it is underway past midnight', async () => {
+  const job = buildConfirmedJob('picked_up', { pickupAt: '2027-01-11T22:50:00Z' });
+  await renderApp({ user: buildDriver(), routes: { 'GET /me/jobs': buildPage([job]) }, now: '2027-01-11T23:10:00Z' });
+
+  expect(await screen.findByText('YOUR CURRENT JOB')).toBeOnTheScreen();
+});
