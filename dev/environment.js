@@ -1,4 +1,4 @@
-// Importing this module loads the optional .env file at the repository root. Variables that are already set win.
+// Importing this module loads the optional .env file at the repository root. Variables that are already set are kept.
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 

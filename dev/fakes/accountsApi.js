@@ -48,5 +48,5 @@ export function createFakeAccountsApi(initialAccounts = []) {
     'POST /auth/reset': ({ body }) => resetPassword(body),
     'GET /me': ({ headers }) => accounts.find(({ user }) => headers.Authorization === `Bearer ${user.id}`).user,
   };
-  return { accounts, mails, routes, sendResetMail };
+  return { accounts, mails, routes };
 }

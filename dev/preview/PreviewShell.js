@@ -7,7 +7,7 @@ import { PreviewPanel } from './panel/PreviewPanel';
 const BEZEL_WIDTH = 10;
 const FRAME_STYLE = { flex: 1, border: 0 };
 
-/** The app in a phone-sized iframe, beside the panel that plays the phone's surroundings. */
+/** The app in a phone-sized iframe, beside the panel that controls its fake adapters and the backend's clock. */
 export function PreviewShell() {
   const styles = useStyles();
   const frameRef = useRef(null);

@@ -18,14 +18,11 @@ export function createPreviewControls(adapters, restartApp) {
     restartApp();
   }
 
-  async function setClock(isoTime) {
-    await setBackendClock(isoTime);
-    synchronizeClock(isoTime);
-  }
-
   async function advanceClock(minutes) {
     const { now } = await fetchBackendState();
-    await setClock(addMinutes(now, minutes).toISOString());
+    const isoTime = addMinutes(now, minutes).toISOString();
+    await setBackendClock(isoTime);
+    synchronizeClock(isoTime);
   }
 
   /** `progress` runs from 0 at the pickup to 1 at the drop-off. */
@@ -39,7 +36,6 @@ export function createPreviewControls(adapters, restartApp) {
     startApp,
     signIn: async (email) => startApp(await createDemoSession(email)),
     setLanguage: saveLanguagePreference,
-    setClock,
     advanceClock,
     moveAlongRoute,
     listNotifications: adapters.localNotifications.listShown,

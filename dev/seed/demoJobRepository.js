@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-// Tells the seed's jobs from those that a person posted.
+// Distinguishes the seed's jobs from those that a user posted.
 const DEMO_ID_PREFIX = 'de300000';
 
 /** The same scenario always has the same id, which makes seeding idempotent. */

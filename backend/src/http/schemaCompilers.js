@@ -20,7 +20,7 @@ function describeConstraint(issue) {
 }
 
 /** Converts a zod error. An issue without a path is reported under `rootName`; the first issue of a field wins. */
-export function toValidationError(zodError, rootName) {
+function toValidationError(zodError, rootName) {
   const fieldErrors = {};
   const constraints = {};
   for (const issue of zodError.issues.toReversed()) {

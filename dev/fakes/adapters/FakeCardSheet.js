@@ -1,9 +1,7 @@
 import { BottomSheet, Button, TextField } from '@kerbline/frontend/src/components/ui';
 import { apiClient } from '@kerbline/frontend/src/services/apiClient';
 import { useState } from 'react';
-
-const CHARGED_CARD_NUMBER = '4242424242424242';
-const DECLINED_CARD_NUMBER = '4000000000000002';
+import { ACCEPTED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../gateways/fakeFeeGateway';
 
 /** Replaces Stripe's PaymentSheet. It submits a test card to the development backend's fake processor. */
 export function FakeCardSheet({ payment, onResult }) {
@@ -24,7 +22,7 @@ export function FakeCardSheet({ payment, onResult }) {
 
   function submitTypedCard() {
     const cardNumber = typedNumber.replace(/\D/g, '');
-    const isTestCard = [CHARGED_CARD_NUMBER, DECLINED_CARD_NUMBER].includes(cardNumber);
+    const isTestCard = [ACCEPTED_CARD_NUMBER, DECLINED_CARD_NUMBER].includes(cardNumber);
     return isTestCard ? submitCard(cardNumber) : setIsTypedNumberInvalid(true);
   }
 
@@ -47,8 +45,8 @@ export function FakeCardSheet({ payment, onResult }) {
       <Button
         icon="card"
         label="Pay with Visa 4242"
-        isBusy={submittedNumber === CHARGED_CARD_NUMBER}
-        onPress={() => submitCard(CHARGED_CARD_NUMBER)}
+        isBusy={submittedNumber === ACCEPTED_CARD_NUMBER}
+        onPress={() => submitCard(ACCEPTED_CARD_NUMBER)}
       />
       <Button
         variant="outline"

@@ -84,13 +84,18 @@ for (const [description, elapsedMinutes] of Object.entries({
       assert.deepEqual(missingCases, []);
     });
 
-    test('fills the pool with jobs of which Luke Borg can take at least 10', async () => {
+    test('fills the pool with at least 20 jobs', async () => {
+      const { items } = await fetchResource(context, await signInAs('luke.borg@example.com'), '/pool');
+
+      assert.ok(items.length >= 20);
+    });
+
+    test('has at least 10 jobs that Luke Borg can take', async () => {
       const luke = await signInAs('luke.borg@example.com');
       const takeCriteria = await loadTakeCriteria(context, luke.id);
 
       const { items } = await fetchResource(context, luke, '/pool');
 
-      assert.ok(items.length >= 20);
       assert.ok(items.filter((job) => getTakeError({ job, ...takeCriteria }) === null).length >= 10);
     });
 

@@ -93,6 +93,11 @@ export function buildTakenJob(overrides = {}) {
   });
 }
 
+/** A job of the driver of buildDriver in `status`, which is a status after the confirmation. */
+export function buildConfirmedJob(status, overrides = {}) {
+  return buildTakenJob({ status, arrivalConfirmedAt: NOW, ...overrides });
+}
+
 export function buildPage(items, extraFields = {}) {
   return { items, nextCursor: null, ...extraFields };
 }

@@ -6,13 +6,8 @@ import {
   isEvidenceRequired,
   isUnderway,
 } from '@kerbline/domain';
-import { buildPage, buildTakenJob, NOW } from './builders';
+import { buildPage, NOW } from './builders';
 import { FakeApiError } from './fakeApi';
-
-/** A job of the driver of buildDriver in `status`, which is a status after the confirmation. */
-export function buildConfirmedJob(status, overrides = {}) {
-  return buildTakenJob({ status, arrivalConfirmedAt: NOW, ...overrides });
-}
 
 function findEventError(job, event) {
   if (job.driverId === null) {

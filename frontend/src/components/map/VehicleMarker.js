@@ -3,12 +3,12 @@ import { createThemedStyles, RADIUS } from '../../theme';
 import { Icon } from '../ui';
 
 /** A driver's position on a map. */
-export function VehicleMarker({ icon = 'car' }) {
+export function VehicleMarker() {
   const styles = useStyles();
   return (
     <View style={styles.halo}>
       <View style={styles.disc}>
-        <Icon name={icon} size={17} color="onPrimary" />
+        <Icon name="car" size={17} color="onPrimary" />
       </View>
     </View>
   );

@@ -7,9 +7,9 @@ import { Skeleton } from './Skeleton';
 import { SkeletonGroup } from './SkeletonGroup';
 
 /** The loading state of a ListCard. Children are Skeleton blocks above it. */
-export function ListSkeleton({ rowCount = 4, isScreen, children }) {
+export function ListSkeleton({ rowCount = 4, children }) {
   return (
-    <SkeletonGroup isScreen={isScreen}>
+    <SkeletonGroup>
       {children}
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (

@@ -2,16 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 
-/** Announces its Skeleton blocks as one loading state. `isScreen` adds a screen's gutters. */
-export function SkeletonGroup({ isScreen, children }) {
+/** Announces its Skeleton blocks as one loading state. */
+export function SkeletonGroup({ children }) {
   const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.group, isScreen && styles.screen]}
-    >
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.group}>
       {children}
     </View>
   );
@@ -19,5 +14,4 @@ export function SkeletonGroup({ isScreen, children }) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.md },
-  screen: { flex: 1, overflow: 'hidden', paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

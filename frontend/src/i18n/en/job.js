@@ -36,6 +36,8 @@ export const job = {
   earningsByMethod: { card: 'Earnings · paid by card', cash: 'Earnings · paid in cash' },
   calculation: '{{earnings}} earnings − {{fee}} fee',
   youKeep: 'You keep',
+  youEarned: 'You earned',
+  feePaid: 'Fee · already paid',
   confirmBy: 'Confirm by {{deadline}}',
   deletedUser: 'Deleted account',
   urgent: 'Urgent · in {{duration}}',

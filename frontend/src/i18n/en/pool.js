@@ -39,8 +39,6 @@ export const take = {
   takeWithoutFee: 'Take job · no fee',
   declineOffer: 'Decline offer',
   feeToTake: 'Fee to take this job',
-  feePaid: 'Fee · already paid',
-  youEarned: 'You earned',
   offline: 'You’re offline. You can take jobs when you reconnect.',
   classMismatch: 'This job needs class {{required}}. Your vehicle is class {{actual}}.',
   insufficientSeats: 'This job needs {{required}} seats. Your vehicle has {{actual}}.',

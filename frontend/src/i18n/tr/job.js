@@ -36,6 +36,8 @@ export const job = {
   earningsByMethod: { card: 'Kazanç · kartla ödenir', cash: 'Kazanç · nakit ödenir' },
   calculation: '{{earnings}} kazanç − {{fee}} komisyon',
   youKeep: 'Size kalan',
+  youEarned: 'Kazancınız',
+  feePaid: 'Komisyon · ödendi',
   confirmBy: 'Son onay {{deadline}}',
   deletedUser: 'Silinmiş hesap',
   urgent: 'Acil · {{duration}} sonra',

@@ -39,8 +39,6 @@ export const take = {
   takeWithoutFee: 'İşi al · komisyonsuz',
   declineOffer: 'Teklifi reddet',
   feeToTake: 'İşi alma komisyonu',
-  feePaid: 'Komisyon · ödendi',
-  youEarned: 'Kazancınız',
   offline: 'Çevrimdışısınız. Bağlantı gelince iş alabilirsiniz.',
   classMismatch: 'Bu iş için {{required}} sınıfı gerekiyor. Aracınız {{actual}} sınıfında.',
   insufficientSeats: 'Bu iş için {{required}} koltuk gerekiyor. Aracınızda {{actual}} koltuk var.',

@@ -20,7 +20,7 @@ test('passes an error to Crashlytics', () => {
   expect(recordError).toHaveBeenCalledWith('crashlytics instance', RENDER_ERROR);
 });
 
-test('does not touch Firebase in a build that does not link it', () => {
+test('does not call Firebase in a build that does not link it', () => {
   TurboModuleRegistry.get.mockReturnValue(null);
 
   createCrashReporter().recordError(RENDER_ERROR);
@@ -28,7 +28,7 @@ test('does not touch Firebase in a build that does not link it', () => {
   expect(getCrashlytics).not.toHaveBeenCalled();
 });
 
-test('carries on when Firebase is linked but not configured', () => {
+test('does not throw when Firebase is linked but not configured', () => {
   getCrashlytics.mockImplementationOnce(() => {
     throw new Error("No Firebase App '[DEFAULT]' has been created");
   });

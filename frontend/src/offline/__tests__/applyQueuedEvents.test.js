@@ -1,5 +1,4 @@
-import { buildTakenJob, NOW } from '../../__tests__/support/builders';
-import { buildConfirmedJob } from '../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob, buildTakenJob, NOW } from '../../__tests__/support/builders';
 import { applyQueuedEvents } from '../applyQueuedEvents';
 
 function buildEventItem(job, eventType, overrides = {}) {
@@ -50,7 +49,7 @@ test('ignores a rejected event', () => {
   expect(applyQueuedEvents(job, [buildEventItem(job, 'picked_up', { state: 'rejected' })])).toBe(job);
 });
 
-test('does not revive a job that was cancelled meanwhile', () => {
+test('ignores a pending stage of a cancelled job', () => {
   const job = buildConfirmedJob('cancelled');
 
   expect(applyQueuedEvents(job, [buildEventItem(job, 'picked_up')]).status).toBe('cancelled');

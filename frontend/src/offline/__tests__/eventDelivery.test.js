@@ -1,4 +1,4 @@
-import { buildConfirmedJob } from '../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob } from '../../__tests__/support/builders';
 import { POSITION_TIMEOUT_MS } from '../../services/readPosition';
 import { getServerNow } from '../../services/serverClock';
 import {
@@ -88,7 +88,7 @@ test('resumes with the new token after the first one expired mid-queue', async (
   expect(api.requests.at(-1).headers.Authorization).toBe('Bearer second-token');
 });
 
-test("leaves one account's items alone when another account signs in", async () => {
+test("keeps one account's items pending when another account signs in", async () => {
   const { queue, api, openQueue } = await createQueueContext(job);
   api.isReachable = false;
   await recordAndFlush(queue, job, 'picked_up');
@@ -119,7 +119,7 @@ test('stores an event without waiting for the GPS', async () => {
   expect(listItemStates(await openQueue())).toEqual(['pending event']);
 });
 
-test('sends an event without coordinates when the GPS never answers', async () => {
+test('sends an event without coordinates when the GPS read times out', async () => {
   jest.useFakeTimers();
   const { queue, backend, adapters } = await createQueueContext(job);
   adapters.location.getPosition = () => new Promise(() => {});

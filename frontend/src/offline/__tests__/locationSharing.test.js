@@ -1,4 +1,4 @@
-import { buildConfirmedJob } from '../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob } from '../../__tests__/support/builders';
 import { clockOffsetStore, synchronizeClock } from '../../services/serverClock';
 import { reportTrackedPosition, saveTrackedJobIds } from '../locationSharing';
 import { createQueueContext, recordAndFlush, SESSION } from './support/queueContext';

@@ -1,4 +1,4 @@
-import { buildConfirmedJob } from '../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob } from '../../__tests__/support/builders';
 import {
   CAMERA_PHOTO,
   createQueueContext,
@@ -63,7 +63,7 @@ test('stores a photo once when its response is lost', async () => {
   expect(backend.getJob(job.id)).toMatchObject({ status: 'completed', evidence: [expect.anything()] });
 });
 
-test('marks a photo failed after five retries, and holds back its event', async () => {
+test('marks a photo failed after five retries, and blocks its event', async () => {
   const { queue, api, failRequests } = await createQueueContext(job);
   failRequests(500, 'internal_error');
   await recordDropoff(queue, job);

@@ -1,7 +1,6 @@
 import { getNextStageType, isActive, isEvidenceRequired } from '@kerbline/domain';
 import { array, assert, asyncProperty, constantFrom, nat, oneof, record } from 'fast-check';
-import { buildTakenJob } from '../../__tests__/support/builders';
-import { buildConfirmedJob } from '../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob, buildTakenJob } from '../../__tests__/support/builders';
 import { applyQueuedEvents } from '../applyQueuedEvents';
 import { CAMERA_PHOTO, createQueueContext } from './support/queueContext';
 

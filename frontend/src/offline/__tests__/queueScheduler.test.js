@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { buildConfirmedJob } from '../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob } from '../../__tests__/support/builders';
 import { isOnlineStore } from '../../services/connectivity';
 import { FLUSH_INTERVAL_MS, startQueue } from '../queueScheduler';
 import { createQueueContext, recordAndFlush, SESSION } from './support/queueContext';

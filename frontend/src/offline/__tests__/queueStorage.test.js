@@ -32,13 +32,16 @@ test('publishes nothing when a write fails', async () => {
   expect(storage.itemsStore.getValue()).toEqual([]);
 });
 
-test.each(['{"formatVersion":1,"ite', '{"formatVersion":2,"items":[]}'])('sets the value %s aside', async (json) => {
-  await AsyncStorage.setItem(STORAGE_KEY, json);
+test.each(['{"formatVersion":1,"ite', '{"formatVersion":2,"items":[]}'])(
+  'backs up the unreadable value %s',
+  async (json) => {
+    await AsyncStorage.setItem(STORAGE_KEY, json);
 
-  await appendItem(createQueueStorage('user-1'), { id: 'a' });
+    await appendItem(createQueueStorage('user-1'), { id: 'a' });
 
-  expect(await AsyncStorage.getItem(`${STORAGE_KEY}:unreadable`)).toBe(json);
-});
+    expect(await AsyncStorage.getItem(`${STORAGE_KEY}:unreadable`)).toBe(json);
+  },
+);
 
 test('drops an event that was sent long ago', async () => {
   const storage = createQueueStorage('user-1');

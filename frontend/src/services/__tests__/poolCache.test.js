@@ -27,7 +27,7 @@ test('ignores a job that does not match the filters', () => {
   expect(applyChangeToPages(pages, buildChange(lateJob), { date: '2027-01-13' })).toBe(pages);
 });
 
-test('leaves out a job that belongs to a page that is not loaded', () => {
+test('omits a job that belongs to a page that is not loaded', () => {
   const pages = [{ items: [earlyJob], nextCursor: 'next' }];
 
   expect(applyChangeToPages(pages, buildChange(lateJob), {})).toEqual(pages);

@@ -1,6 +1,6 @@
 import { validateApiUrl } from '../validateApiUrl';
 
-test.each(['http://api.example.com', 'api.example.com', '', undefined])('refuses %p in a release build', (apiUrl) => {
+test.each(['http://api.example.com', 'api.example.com', '', undefined])('rejects %p in a release build', (apiUrl) => {
   expect(() => validateApiUrl(apiUrl, { isRelease: true })).toThrow('EXPO_PUBLIC_API_URL must start with https://');
 });
 

@@ -6,7 +6,7 @@ test("closes on Android's back button", async () => {
   const onClose = jest.fn();
   await render(<BottomSheet title="Language" onClose={onClose} />);
 
-  await fireEvent(screen.getByText('Language'), 'requestClose');
+  await fireEvent(screen.getByLabelText('Language'), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -54,8 +54,6 @@ export const jobCompleted = {
   title: 'Job completed',
   unsentTitle: 'Drop-off saved',
   droppedOff: 'Dropped off in {{area}} at {{time}}',
-  youEarned: 'You earned',
-  feePaid: 'Fee · already paid',
   sent: 'Photo and location sent to the agency',
   sentWithoutLocation: 'Photo sent. No location was recorded.',
   sentWithMismatch: 'Photo sent. The agency sees that you were {{distance}} from the drop-off.',

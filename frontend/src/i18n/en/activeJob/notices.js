@@ -48,7 +48,7 @@ export const permissionNotices = {
   },
   exactAlarms: {
     undeterminedTitle: 'Get your reminders on time',
-    undetermined: 'Android can hold them back until after the deadline. Allow "Alarms & reminders" to prevent that.',
+    undetermined: 'Android can hold them back until after the deadline. Allow “Alarms & reminders” to prevent that.',
     allow: 'Allow alarms',
   },
 };

@@ -54,8 +54,6 @@ export const jobCompleted = {
   title: 'İş tamamlandı',
   unsentTitle: 'Varış kaydedildi',
   droppedOff: 'Yolcu bırakıldı: {{area}}, {{time}}',
-  youEarned: 'Kazancınız',
-  feePaid: 'Komisyon · ödendi',
   sent: 'Fotoğraf ve konum acenteye gönderildi',
   sentWithoutLocation: 'Fotoğraf gönderildi. Konum kaydedilmedi.',
   sentWithMismatch: 'Fotoğraf gönderildi. Acente, varış noktasına {{distance}} uzakta olduğunuzu görür.',

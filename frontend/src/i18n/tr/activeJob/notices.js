@@ -49,7 +49,7 @@ export const permissionNotices = {
   exactAlarms: {
     undeterminedTitle: 'Hatırlatmaları zamanında alın',
     undetermined:
-      'Android bunları son onay saatinden sonraya erteleyebilir. Önlemek için "Alarmlar ve hatırlatıcılar" iznini açın.',
+      'Android bunları son onay saatinden sonraya erteleyebilir. Önlemek için “Alarmlar ve hatırlatıcılar” iznini açın.',
     allow: 'Alarmlara izin ver',
   },
 };

@@ -1,22 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildDriver, DRIVER_ID, NOW } from '../../../__tests__/support/builders';
-import { FakeApiError } from '../../../__tests__/support/fakeApi';
-import { fillField, pressButton, pressControl, renderApp } from '../../../__tests__/support/renderApp';
-
-const CACHE_KEY = `queryCache:${DRIVER_ID}`;
-
-async function renderProfile({ user = buildDriver(), routes } = {}) {
-  const app = await renderApp({ user, routes: { 'PATCH /me': ({ body }) => ({ ...user, ...body }), ...routes } });
-  await pressControl('tab', 'Profile');
-  return app;
-}
-
-async function signOut() {
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
-  await screen.findByRole('button', { name: 'Sign in' });
-}
+import { buildDriver } from '../../../__tests__/support/builders';
+import { fillField, pressButton, pressControl } from '../../../__tests__/support/renderApp';
+import { renderProfile } from './support/renderProfile';
 
 test('shows a changed name after saving', async () => {
   await renderProfile();
@@ -80,75 +65,4 @@ test('saves the chosen language in the profile', async () => {
   await pressControl('radio', 'Türkçe');
 
   await waitFor(() => expect(api.getRequests('PATCH /me')).toMatchObject([{ body: { language: 'tr' } }]));
-});
-
-test('clears the token on an offline sign-out', async () => {
-  const { api, adapters } = await renderProfile();
-  api.isReachable = false;
-
-  await signOut();
-
-  expect(await adapters.tokenStore.readSession()).toBeNull();
-});
-
-test('revokes the session with its token on sign-out', async () => {
-  const { api } = await renderProfile();
-
-  await signOut();
-
-  expect(api.getRequests('POST /auth/logout')[0].headers.Authorization).toBe(`Bearer token-of-${DRIVER_ID}`);
-});
-
-test("erases the account's cache on sign-out", async () => {
-  await renderProfile();
-  await waitFor(async () => expect(await AsyncStorage.getItem(CACHE_KEY)).not.toBeNull());
-
-  await signOut();
-
-  expect(await AsyncStorage.getItem(CACHE_KEY)).toBeNull();
-});
-
-describe('data deletion', () => {
-  const routes = {
-    'GET /me/deletion-status': { openPostingCount: 0, unfinishedJobCount: 2, hasUnsettledMoney: false },
-    'DELETE /me': buildDriver({ deletionRequestedAt: NOW }),
-  };
-
-  test('says what must finish first', async () => {
-    await renderProfile({ routes });
-
-    await pressButton('Request data deletion');
-
-    expect(await screen.findByText('2 jobs must finish first')).toBeOnTheScreen();
-  });
-
-  test('leads a driver who is owed money to the bank account form', async () => {
-    await renderProfile({ routes: { 'GET /me/deletion-status': { needsPayoutAccount: true } } });
-    await pressButton('Request data deletion');
-
-    await pressButton(/Add your bank account first/);
-
-    expect(await screen.findByLabelText('IBAN')).toBeOnTheScreen();
-  });
-
-  test('explains the sign-out that follows the request', async () => {
-    const { api } = await renderProfile({ routes });
-    await pressButton('Request data deletion');
-    await pressButton('Delete my data');
-    await screen.findByText('Deletion requested');
-    api.routes['GET /me/earnings'] = () => Promise.reject(new FakeApiError(401, 'unauthenticated'));
-
-    await pressControl('tab', 'Earnings');
-
-    expect(await screen.findByText('You’re signed out, and your data is being deleted.')).toBeOnTheScreen();
-  });
-
-  test('shows a confirmed request as pending', async () => {
-    await renderProfile({ routes });
-    await pressButton('Request data deletion');
-
-    await pressButton('Delete my data');
-
-    expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
-  });
 });

@@ -25,12 +25,20 @@ test('opens the tabs for an email typed in any letter case', async () => {
   expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
 });
 
-test('shows an error and keeps the email after a wrong password', async () => {
+test('shows an error after a wrong password', async () => {
   await renderSignIn();
 
   await submitCredentials({ ...ACCOUNT, password: 'wrong-password' });
 
   expect(await screen.findByText(/email and password don’t match/)).toBeOnTheScreen();
+});
+
+test('keeps the email after a wrong password', async () => {
+  await renderSignIn();
+
+  await submitCredentials({ ...ACCOUNT, password: 'wrong-password' });
+
+  await screen.findByText(/email and password don’t match/);
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(ACCOUNT.email);
 });
 

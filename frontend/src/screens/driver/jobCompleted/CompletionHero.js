@@ -37,7 +37,7 @@ export function CompletionHero({ job, dropoffEvent }) {
         </Typography>
       )}
       <Typography variant="sectionLabel" color="onGradientSecondary" align="center" style={styles.amountLabel}>
-        {isUnsent ? t('job.youKeep') : t('jobCompleted.youEarned')}
+        {isUnsent ? t('job.youKeep') : t('job.youEarned')}
       </Typography>
       <Typography variant="amountLarge" color="onGradient" style={isAmountEnlarged && styles.enlargedAmount}>
         {amount}

@@ -70,7 +70,7 @@ export function JobCompletedScreen({ job }) {
   const dropoffEvent = job.events?.find(({ type }) => type === JobEventType.DROPPED_OFF);
   const amounts = [
     { label: t(`job.earningsByMethod.${job.paymentMethod}`), value: formatAmount(job.earnings, job.currency) },
-    job.fee > 0 && { label: t('jobCompleted.feePaid'), value: formatAmount(-job.fee, job.currency) },
+    job.fee > 0 && { label: t('job.feePaid'), value: formatAmount(-job.fee, job.currency) },
   ];
 
   return (

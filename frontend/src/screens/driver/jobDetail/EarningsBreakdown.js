@@ -13,14 +13,14 @@ export function EarningsBreakdown({ job }) {
   }
   const items = [
     { label: t(`job.earningsByMethod.${job.paymentMethod}`), value: formatAmount(job.earnings, job.currency) },
-    { label: isOpen ? t('take.feeToTake') : t('take.feePaid'), value: formatAmount(-job.fee, job.currency) },
+    { label: isOpen ? t('take.feeToTake') : t('job.feePaid'), value: formatAmount(-job.fee, job.currency) },
   ];
   return (
     <Column gap="md">
       <DescriptionList items={items} />
       <Divider />
       <Row justify="space-between" isWrapping>
-        <Typography variant="heading3">{isOpen ? t('job.youKeep') : t('take.youEarned')}</Typography>
+        <Typography variant="heading3">{isOpen ? t('job.youKeep') : t('job.youEarned')}</Typography>
         <Typography variant="amountTotal">{formatAmount(getNetEarnings(job), job.currency)}</Typography>
       </Row>
     </Column>

@@ -55,7 +55,7 @@ test('moves a job to Assigned when a driver takes it', async () => {
   expect(await screen.findByRole('tab', { name: '1 Assigned' })).toBeOnTheScreen();
 });
 
-test('sums up the jobs that need attention', async () => {
+test('counts the jobs that need attention', async () => {
   await renderPostedJobs({}, { problem: 1, overdue: 0, location_mismatch: 2 });
 
   expect(await screen.findByText('3 jobs need attention')).toBeOnTheScreen();

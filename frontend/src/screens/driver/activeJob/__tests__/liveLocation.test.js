@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildConfirmedJob } from '../../../../__tests__/support/builders';
 import { FakeApiError } from '../../../../__tests__/support/fakeApi';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
 import { renderActiveJob, takePhoto } from '../../../../__tests__/support/renderActiveJob';
 import { pressButton } from '../../../../__tests__/support/renderApp';
 

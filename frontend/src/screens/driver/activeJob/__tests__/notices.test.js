@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildTakenJob, NOW } from '../../../../__tests__/support/builders';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob, buildTakenJob, NOW } from '../../../../__tests__/support/builders';
 import { renderActiveJob } from '../../../../__tests__/support/renderActiveJob';
 import { pressButton } from '../../../../__tests__/support/renderApp';
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob } from '../../../../__tests__/support/builders';
 import { renderActiveJob } from '../../../../__tests__/support/renderActiveJob';
 import { pressButton } from '../../../../__tests__/support/renderApp';
 

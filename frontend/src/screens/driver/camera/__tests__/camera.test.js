@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { NOW } from '../../../../__tests__/support/builders';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob, NOW } from '../../../../__tests__/support/builders';
 import { renderActiveJob, takePhoto } from '../../../../__tests__/support/renderActiveJob';
 import { pressButton } from '../../../../__tests__/support/renderApp';
 

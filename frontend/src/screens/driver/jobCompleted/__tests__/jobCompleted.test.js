@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildJob, buildPage } from '../../../../__tests__/support/builders';
+import { buildConfirmedJob, buildJob, buildPage } from '../../../../__tests__/support/builders';
 import { FakeApiError } from '../../../../__tests__/support/fakeApi';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
 import { renderActiveJob, takePhoto } from '../../../../__tests__/support/renderActiveJob';
 import { pressButton } from '../../../../__tests__/support/renderApp';
 import { flushRepeatedly } from '../../../../offline/__tests__/support/queueContext';
@@ -15,14 +14,22 @@ async function recordDropoff() {
   await pressButton('Passenger dropped off');
 }
 
-test('shows the net earnings and the sent evidence after the drop-off', async () => {
+test('shows the net earnings after the drop-off', async () => {
+  await renderActiveJob(job);
+
+  await recordDropoff();
+
+  await screen.findByText('Job completed');
+  expect(screen.getByText('€50.00')).toBeOnTheScreen();
+});
+
+test('says that the photo and the location were sent', async () => {
   const { adapters } = await renderActiveJob(job);
   await act(() => adapters.location.setPosition({ lat: job.dropoffLat, lng: job.dropoffLng }));
 
   await recordDropoff();
 
   expect(await screen.findByText('Photo and location sent to the agency')).toBeOnTheScreen();
-  expect(screen.getByText('€50.00')).toBeOnTheScreen();
 });
 
 test('says when the drop-off has no location', async () => {

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob } from '../../../../__tests__/support/builders';
 import { renderActiveJob } from '../../../../__tests__/support/renderActiveJob';
 import { pressButton } from '../../../../__tests__/support/renderApp';
-import { getSignFontSize } from '../signFontSize';
-
-const SIGN_SIZE = { width: 358, height: 600 };
 
 async function openNameSign() {
   const app = await renderActiveJob(buildConfirmedJob('en_route'));
@@ -33,12 +30,4 @@ test('closes the sign when the job is cancelled', async () => {
   await changeJob({ status: 'cancelled', passengerName: undefined });
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
-});
-
-test('sizes a name by its longest word', () => {
-  expect(getSignFontSize('Al Wolfeschlegel', SIGN_SIZE)).toBe(getSignFontSize('Wolfeschlegel', SIGN_SIZE));
-});
-
-test('shrinks a name whose lines would not fit the height', () => {
-  expect(getSignFontSize('Ana Ana Ana Ana Ana Ana', SIGN_SIZE)).toBeLessThan(getSignFontSize('Ana', SIGN_SIZE));
 });

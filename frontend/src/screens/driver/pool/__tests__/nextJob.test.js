@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildDriver, buildPage, buildTakenJob, NOW } from '../../../../__tests__/support/builders';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob, buildDriver, buildPage, buildTakenJob, NOW } from '../../../../__tests__/support/builders';
 import { renderApp } from '../../../../__tests__/support/renderApp';
 
 test("shows the following job's deadline while another job is underway", async () => {

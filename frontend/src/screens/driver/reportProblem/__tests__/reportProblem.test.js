@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildTakenJob } from '../../../../__tests__/support/builders';
-import { buildConfirmedJob } from '../../../../__tests__/support/fakeJobBackend';
+import { buildConfirmedJob, buildTakenJob } from '../../../../__tests__/support/builders';
 import { renderActiveJob, takePhoto } from '../../../../__tests__/support/renderActiveJob';
 import { fillField, pressButton, pressControl } from '../../../../__tests__/support/renderApp';
 
