@@ -8,7 +8,7 @@ const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 /** Listens, runs the monitor and returns the port. On SIGTERM or SIGINT, work in progress finishes before the exit. */
 export async function startServer(app) {
   const { config, database, logger } = app.context;
-  warmPlaceIndexes();
+  await warmPlaceIndexes();
   const stopMonitor = startMonitor(app.context);
   let isStopping = false;
 

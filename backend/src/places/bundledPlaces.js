@@ -1,4 +1,4 @@
-import { getAirports } from './airports.js';
+import { getAirports, preloadAirports } from './airports.js';
 import { memoize } from './memoize.js';
 import { createSearchIndex } from './searchIndex.js';
 import { toSearchText } from './searchTerms.js';
@@ -44,7 +44,9 @@ function* generateDocuments() {
 export const getBundledIndex = memoize(() => createSearchIndex(generateDocuments()));
 
 /** Builds the bundled indexes. An entry point calls this before it listens, so that no request waits for them. */
-export function warmPlaceIndexes() {
-  getBundledIndex();
+export async function warmPlaceIndexes() {
+  const airportsPromise = preloadAirports();
   getTownSpatialIndex();
+  await airportsPromise;
+  getBundledIndex();
 }
