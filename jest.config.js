@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 const require = createRequire(import.meta.url);
 
@@ -31,6 +32,8 @@ function defineProject(displayName, platform, testMatch) {
 }
 
 export default {
+  // Jest's default of one less than the core count would run the files serially on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   projects: [
     defineProject('app', 'ios', ['<rootDir>/frontend/**/__tests__/*.test.js']),
