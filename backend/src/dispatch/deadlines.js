@@ -16,18 +16,28 @@ import {
 // Jobs share a commit, which is the slowest step, and their locks are still held for a fraction of a second only.
 const BATCH_SIZE = 50;
 
+// Leaves most of the database connections to requests.
+const CONCURRENT_BATCH_COUNT = 3;
+
+/** Resolves to true if the batch was full, so that more jobs may be due. */
+function processBatch(context, filterDueJobs, processJob) {
+  return runTransaction(context, async (transaction) => {
+    const jobs = await claimDueJobs(transaction.database, filterDueJobs, { now: transaction.now, limit: BATCH_SIZE });
+    for (const job of jobs) {
+      await processJob(transaction, job);
+    }
+    return jobs.length === BATCH_SIZE;
+  });
+}
+
 /** `processJob(transaction, job)` must change the job so that `filterDueJobs` no longer selects it. */
 async function processDueJobs(context, filterDueJobs, processJob) {
-  let jobCount;
-  do {
-    jobCount = await runTransaction(context, async (transaction) => {
-      const jobs = await claimDueJobs(transaction.database, filterDueJobs, { now: transaction.now, limit: BATCH_SIZE });
-      for (const job of jobs) {
-        await processJob(transaction, job);
-      }
-      return jobs.length;
-    });
-  } while (jobCount === BATCH_SIZE);
+  const processNextBatch = () => processBatch(context, filterDueJobs, processJob);
+  let hasBacklog = await processNextBatch();
+  while (hasBacklog) {
+    const outcomes = await Promise.all(Array.from({ length: CONCURRENT_BATCH_COUNT }, processNextBatch));
+    hasBacklog = outcomes.includes(true);
+  }
 }
 
 export function releaseUnconfirmedJobs(context) {

@@ -16,11 +16,12 @@ export function parseNotificationRow(row) {
   return { ...row, details: JSON.parse(row.details) };
 }
 
-export async function insertNotifications(database, notifications) {
+/** A notification enters the delivery queue only if `needsDelivery(notification)` is true. */
+export async function insertNotifications(database, notifications, needsDelivery) {
   const rows = notifications.map((notification) => ({
     ...notification,
     details: JSON.stringify(notification.details),
-    nextAttemptAt: notification.sentAt,
+    nextAttemptAt: needsDelivery(notification) ? notification.sentAt : null,
   }));
   await database.insertInto('notifications').values(rows).execute();
 }

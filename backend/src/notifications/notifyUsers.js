@@ -44,7 +44,8 @@ export async function notifyUsers(transaction, userIds, content) {
   const whatsappNotifications = whatsappRecipients.map(({ id }) =>
     buildNotification(content, { userId: id, channel: NotificationChannel.WHATSAPP, sentAt: now }),
   );
-  await insertNotifications(database, [...pushNotifications, ...whatsappNotifications]);
+  const hasGateway = ({ channel }) => channel === NotificationChannel.WHATSAPP || Boolean(gateways.push);
+  await insertNotifications(database, [...pushNotifications, ...whatsappNotifications], hasGateway);
 
   for (const payload of pushNotifications) {
     const event = { target: 'notificationCreated', payload, userIds: [payload.userId] };

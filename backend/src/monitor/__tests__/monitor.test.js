@@ -82,14 +82,15 @@ test('notifies the driver and the poster of a release once, also with concurrent
   assert.deepEqual(listPushRecipientIds('released'), [driver.id, poster.id]);
 });
 
-test('releases more jobs than fit in one batch', async () => {
+test('releases each job of a backlog of several batches once', async () => {
   const { poster, driver } = await createTransfer(context, 'taken');
-  const pickupTimes = Array.from({ length: 51 }, (_, index) => addMinutes(PICKUP_AT, (index + 1) * 100));
+  const pickupTimes = Array.from({ length: 109 }, (_, index) => addMinutes(PICKUP_AT, (index + 1) * 100));
   await Promise.all(pickupTimes.map((pickupAt) => createTransfer(context, 'taken', { poster, driver, pickupAt })));
 
   await context.runMonitorAt(pickupTimes.at(-1));
 
-  assert.equal((await listRows(context, 'jobs')).filter(({ status }) => status === 'open').length, 52);
+  const outcomes = (await listRows(context, 'jobs')).map(({ status, releaseCount }) => ({ status, releaseCount }));
+  assert.deepEqual(outcomes, Array(110).fill({ status: 'open', releaseCount: 1 }));
 });
 
 test('rejects a confirmation after the release', async () => {

@@ -5,7 +5,7 @@ import { updateProfile } from '../../__tests__/support/accountBuilders.js';
 import { createOffer } from '../../__tests__/support/fleetBuilders.js';
 import { getTimeBeforePickup, PICKUP_AT } from '../../__tests__/support/jobBuilders.js';
 import { createTransfer, editJob, reportStage } from '../../__tests__/support/jobRequests.js';
-import { createTestContext, rejectNextCall, START_TIME } from '../../__tests__/support/testContext.js';
+import { createTestContext, listRows, rejectNextCall, START_TIME } from '../../__tests__/support/testContext.js';
 
 const context = createTestContext();
 
@@ -29,6 +29,16 @@ test('retries a failed delivery at the next monitor run', async (t) => {
     context.gateways.push.sentMessages.map(({ userId }) => userId),
     [poster.id, driver.id],
   );
+});
+
+test('queues no delivery of an inbox notification without a push gateway', async () => {
+  delete context.gateways.push;
+
+  await createOffer(context);
+
+  await context.backgroundTasks.waitUntilIdle();
+  const [{ attemptCount, nextAttemptAt }] = await listRows(context, 'notifications');
+  assert.deepEqual({ attemptCount, nextAttemptAt }, { attemptCount: 0, nextAttemptAt: null });
 });
 
 test('stops after 5 failed delivery attempts', async (t) => {
